@@ -1,0 +1,27 @@
+// These packages publish ES modules or Flow, so Babel must transform them.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@dr.pogodin',
+  '@exodus/bytes',
+  '@shopify/flash-list',
+  'jschardet',
+  'standard-navigation',
+]
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['**/*.test.ts?(x)'],
+  // The first whole-app test of a run includes Babel's transform time.
+  testTimeout: 120_000,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+  ],
+}
