@@ -1,0 +1,3 @@
+export type Haptics = {
+  playTick(): void
+}
