@@ -1,0 +1,1 @@
+"""Obiter's API server."""

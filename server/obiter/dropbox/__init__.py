@@ -1,0 +1,1 @@
+"""The Dropbox link: authorization, and read-only access to the app folder."""

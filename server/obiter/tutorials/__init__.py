@@ -1,0 +1,1 @@
+"""Tutorial videos: listing, streaming and publishing."""
