@@ -1,0 +1,85 @@
+import {
+  MAX_FILE_SIZE_BYTES,
+  MAX_ROW_LEVEL,
+  MAX_TITLE_LENGTH,
+} from './importLimits'
+import { OutlineParseError } from './OutlineParseError'
+import { assertRowCount } from './parsers/assertRowCount'
+import { cleanText, truncateText } from './parsers/cleanText'
+import { decodeText } from './parsers/decodeText'
+import { detectContainer } from './parsers/detectContainer'
+import { detectTextFormat } from './parsers/detectTextFormat'
+import { removeExtension } from './parsers/fileExtensions'
+import { parseMarkdown } from './parsers/markdown/parseMarkdown'
+import { parseOpml } from './parsers/opml/parseOpml'
+import type { ParsedOutline } from './parsers/ParsedOutline'
+import { parsePlainText } from './parsers/text/parsePlainText'
+
+export { hasOutlineExtension } from './parsers/fileExtensions'
+export type {
+  OutlineFormat,
+  ParsedOutline,
+  ParsedRow,
+} from './parsers/ParsedOutline'
+
+export type ParsePhase = 'decoding' | 'parsing'
+
+type OutlineFile = { fileName: string; bytes: Uint8Array }
+
+type ParseOptions = {
+  /** Awaited before each blocking phase. Its rejection cancels the parse. */
+  onPhase?: (phase: ParsePhase) => Promise<void>
+}
+
+type FileContent = Omit<ParsedOutline, 'title'> & { title?: string }
+
+const FALLBACK_TITLE = 'Outline'
+
+async function readTextFile(
+  { fileName, bytes }: OutlineFile,
+  { onPhase }: ParseOptions
+): Promise<FileContent> {
+  await onPhase?.('decoding')
+  const text = decodeText(bytes)
+  const format = detectTextFormat(fileName, text)
+
+  await onPhase?.('parsing')
+  switch (format) {
+    case 'opml': {
+      return { format, ...parseOpml(text) }
+    }
+    case 'md': {
+      return { format, rows: parseMarkdown(text) }
+    }
+    case 'txt':
+      return { format, rows: parsePlainText(text) }
+  }
+}
+
+/** Rejects with an `OutlineParseError`, or with the rejection of `onPhase`. */
+export async function parseOutlineFile(
+  file: OutlineFile,
+  options: ParseOptions = {}
+): Promise<ParsedOutline> {
+  const isWordFile = detectContainer(file.fileName, file.bytes) === 'zip'
+  if (file.bytes.length > MAX_FILE_SIZE_BYTES) {
+    throw new OutlineParseError(
+      isWordFile ? 'wordFileTooLarge' : 'fileTooLarge'
+    )
+  }
+  if (isWordFile) throw new OutlineParseError('unsupportedType')
+
+  const { title, format, rows } = await readTextFile(file, options)
+  if (rows.length === 0) throw new OutlineParseError('empty')
+  assertRowCount(rows.length)
+
+  const baseName = cleanText(removeExtension(file.fileName))
+  return {
+    title: truncateText(title || baseName || FALLBACK_TITLE, MAX_TITLE_LENGTH),
+    format,
+    rows: rows.map(({ text, level }) => ({
+      text,
+      level: Math.min(level, MAX_ROW_LEVEL),
+    })),
+  }
+}

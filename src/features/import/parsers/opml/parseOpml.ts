@@ -1,0 +1,70 @@
+import { XMLParser, XMLValidator } from 'fast-xml-parser'
+
+import { OutlineParseError } from '../../OutlineParseError'
+import { assertRowCount } from '../assertRowCount'
+import type { ParsedRow } from '../ParsedOutline'
+import {
+  findChild,
+  findChildren,
+  getAttribute,
+  getTextContent,
+  XML_PARSER_OPTIONS,
+  type XmlNode,
+} from '../xmlNodes'
+import { createXmlError } from './createXmlError'
+import { removeFormatting } from './removeFormatting'
+
+const INDENTED_DECLARATION_PATTERN = /^(\s+)(<\?xml[^>]*>)/
+const BARE_AMPERSAND_PATTERN = /&(?!#?\w{1,20};)/g
+
+/** Repairs two harmless faults that XML forbids. Line numbers do not change. */
+function repairXml(xml: string): string {
+  return xml
+    .replace(INDENTED_DECLARATION_PATTERN, '$2$1')
+    .replace(BARE_AMPERSAND_PATTERN, '&amp;')
+}
+
+function parseXml(xml: string): XmlNode[] {
+  const validation = XMLValidator.validate(xml)
+  if (validation !== true) throw createXmlError(xml, validation.err)
+  try {
+    return new XMLParser(XML_PARSER_OPTIONS).parse(xml)
+  } catch (error) {
+    // The parser refuses some well-formed XML, such as an external entity,
+    // and reports no position.
+    throw createXmlError(xml, { msg: String(error), line: 1 })
+  }
+}
+
+function appendRows(
+  rows: ParsedRow[],
+  parent: XmlNode | undefined,
+  level: number
+) {
+  for (const outline of findChildren(parent, 'outline')) {
+    const text = removeFormatting(getAttribute(outline, 'text') ?? '')
+    if (text) rows.push({ text, level })
+
+    const childLevel = text ? level + 1 : level
+    for (const noteLine of getAttribute(outline, '_note')?.split(/[\r\n]+/) ??
+      []) {
+      const noteText = removeFormatting(noteLine)
+      if (noteText) rows.push({ text: noteText, level: childLevel })
+      assertRowCount(rows.length)
+    }
+    appendRows(rows, outline, childLevel)
+  }
+}
+
+export function parseOpml(xml: string): { title: string; rows: ParsedRow[] } {
+  if (!/\S/.test(xml)) throw new OutlineParseError('empty')
+  if (!xml.includes('<opml')) throw new OutlineParseError('notOpml')
+
+  const root = parseXml(repairXml(xml)).find((node) => 'opml' in node)
+  if (!root) throw new OutlineParseError('notOpml')
+
+  const rows: ParsedRow[] = []
+  appendRows(rows, findChild(root, 'body') ?? root, 0)
+  const title = getTextContent(findChild(findChild(root, 'head'), 'title'))
+  return { title: removeFormatting(title), rows }
+}

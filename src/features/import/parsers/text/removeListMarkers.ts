@@ -1,0 +1,91 @@
+import type { ParsedRow } from '../ParsedOutline'
+import { removeBullet } from './bullets'
+import { type Label, type Numeral, parseLabel } from './parseLabel'
+
+export type ListItem = {
+  text: string
+  /** The number of labelled items that contain this one. */
+  labelDepth: number
+}
+
+/** The latest label of a list that later rows can continue. */
+type OpenList = Numeral & { indentLevel: number; depth: number }
+
+// Defendant, plaintiff, contract, victim, versus and page.
+const ABBREVIATIONS = new Set(['D.', 'P.', 'K.', 'V.', 'v.', 'p.'])
+// Word and Google Docs repeat the styles 1., a. and i. every three levels.
+const STYLE_CYCLE_LENGTH = 3
+const MAX_CYCLIC_LIST_DEPTH = 9
+
+function continueList(
+  siblingLists: OpenList[],
+  numerals: Numeral[]
+): OpenList | undefined {
+  const list = siblingLists.findLast(({ style, ordinal }) =>
+    numerals.some(
+      (next) => next.style === style && next.ordinal === ordinal + 1
+    )
+  )
+  return list && { ...list, ordinal: list.ordinal + 1 }
+}
+
+function findListDepth(
+  siblingLists: OpenList[],
+  { style, ordinal }: Numeral,
+  childDepth: number
+): number {
+  const list = siblingLists.findLast((sibling) => sibling.style === style)
+  if (!list) return childDepth
+
+  const isNextCycle =
+    ordinal === 1 &&
+    childDepth - list.depth >= STYLE_CYCLE_LENGTH &&
+    childDepth < MAX_CYCLIC_LIST_DEPTH
+  return isNextCycle ? childDepth : list.depth
+}
+
+/** Returns undefined when `label` is an abbreviation and not a list label. */
+function resolveList(
+  openLists: OpenList[],
+  label: Label,
+  nextLabel: Label | undefined,
+  indentLevel: number
+): OpenList | undefined {
+  const siblingLists = openLists.filter(
+    (list) => list.indentLevel === indentLevel
+  )
+  // Before "ii.", the label "i." starts a Roman list even after "h.".
+  const isBeforeRomanTwo = /\bii\b/i.test(nextLabel?.text ?? '')
+  const numerals = isBeforeRomanTwo
+    ? label.numerals.slice(0, 1)
+    : label.numerals
+
+  const continuedList = continueList(siblingLists, numerals)
+  if (continuedList || ABBREVIATIONS.has(label.text)) return continuedList
+
+  const depth = findListDepth(siblingLists, numerals[0], openLists.length)
+  return { ...numerals[0], indentLevel, depth }
+}
+
+/** Removes one typed bullet or label from each row. */
+export function removeListMarkers(rows: ParsedRow[]): ListItem[] {
+  const labels = rows.map(({ text }) => parseLabel(text))
+  let openLists: OpenList[] = []
+
+  return rows.map(({ text, level }, index) => {
+    openLists = openLists.filter(({ indentLevel }) => indentLevel <= level)
+    const label = labels[index]
+    const nextLabel = labels[index + 1]
+
+    const list = label && resolveList(openLists, label, nextLabel, level)
+    if (list) {
+      openLists.length = list.depth
+      openLists.push(list)
+      return { text: text.slice(label.text.length + 1), labelDepth: list.depth }
+    }
+
+    // A row before a restart of the outermost list is that list's heading.
+    if (nextLabel && nextLabel.text === openLists[0]?.style) openLists = []
+    return { text: removeBullet(text), labelDepth: openLists.length }
+  })
+}

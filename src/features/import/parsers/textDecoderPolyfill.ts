@@ -1,0 +1,4 @@
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js'
+
+// Hermes has no TextDecoder, and jschardet constructs one while it loads.
+if (!('TextDecoder' in globalThis)) Object.assign(globalThis, { TextDecoder })
