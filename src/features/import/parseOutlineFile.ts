@@ -4,7 +4,6 @@ import {
   MAX_TITLE_LENGTH,
 } from './importLimits'
 import { OutlineParseError } from './OutlineParseError'
-import { assertRowCount } from './parsers/assertRowCount'
 import { cleanText, truncateText } from './parsers/cleanText'
 import { decodeText } from './parsers/decodeText'
 import { detectContainer } from './parsers/detectContainer'
@@ -14,6 +13,7 @@ import { parseMarkdown } from './parsers/markdown/parseMarkdown'
 import { parseOpml } from './parsers/opml/parseOpml'
 import type { ParsedOutline } from './parsers/ParsedOutline'
 import { parsePlainText } from './parsers/text/parsePlainText'
+import { parseWord } from './parsers/word/parseWord'
 
 export { hasOutlineExtension } from './parsers/fileExtensions'
 export type {
@@ -34,6 +34,14 @@ type ParseOptions = {
 type FileContent = Omit<ParsedOutline, 'title'> & { title?: string }
 
 const FALLBACK_TITLE = 'Outline'
+
+async function readWordFile(
+  { bytes }: OutlineFile,
+  { onPhase }: ParseOptions
+): Promise<FileContent> {
+  await onPhase?.('parsing')
+  return { format: 'docx', rows: parseWord(bytes) }
+}
 
 async function readTextFile(
   { fileName, bytes }: OutlineFile,
@@ -67,11 +75,10 @@ export async function parseOutlineFile(
       isWordFile ? 'wordFileTooLarge' : 'fileTooLarge'
     )
   }
-  if (isWordFile) throw new OutlineParseError('unsupportedType')
 
-  const { title, format, rows } = await readTextFile(file, options)
+  const readFile = isWordFile ? readWordFile : readTextFile
+  const { title, format, rows } = await readFile(file, options)
   if (rows.length === 0) throw new OutlineParseError('empty')
-  assertRowCount(rows.length)
 
   const baseName = cleanText(removeExtension(file.fileName))
   return {

@@ -15,6 +15,7 @@ export const XML_PARSER_OPTIONS: X2jOptions = {
   // Also enables numeric character references such as &#8217;.
   htmlEntities: true,
   ignorePiTags: true,
+  maxNestedTags: 1000,
   // Skips building a path string for each node.
   jPath: false,
 }

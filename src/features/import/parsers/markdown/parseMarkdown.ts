@@ -1,34 +1,91 @@
-import MarkdownIt, { type Token } from 'markdown-it'
+import MarkdownIt, { type Env, type Token } from 'markdown-it'
 
+import { assertEstimatedRowCount } from '../assertRowCount'
 import { cleanText } from '../cleanText'
 import { joinTableCells } from '../joinTableCells'
-import { type DocumentBlock, nestUnderHeadings } from '../nestUnderHeadings'
+import { type DocumentBlock, nestDocumentBlocks } from '../nestDocumentBlocks'
 import type { ParsedRow } from '../ParsedOutline'
+import {
+  INDENT_TOLERANCE_COLUMNS,
+  type IndentedLine,
+  parseIndentedLine,
+  TAB_WIDTH_COLUMNS,
+} from '../text/parseIndentedLine'
+import { readInlineText } from './readInlineText'
+import { removeMetadata } from './removeMetadata'
+import { splitParagraph } from './splitParagraph'
 
-const FRONT_MATTER_PATTERN = /^---\n[\w-]+:[^]*?\n---\n/
+const NON_BLANK_LINE_PATTERN = /\S.*/g
 
-function readInlineText({ children }: Token): string {
-  const parts = (children ?? []).map(({ type, content }) => {
-    if (type === 'text' || type === 'code_inline') return content
-    return type.endsWith('break') ? ' ' : ''
-  })
-  return cleanText(parts.join(''))
+// Inline markup is parsed row by row, after paragraphs are split into rows.
+const blockParser = new MarkdownIt().disable('inline')
+
+function createParagraphs(
+  lines: IndentedLine[],
+  indentColumns: number,
+  env: Env
+): DocumentBlock[] {
+  return lines.map((line) => ({
+    type: 'paragraph',
+    text: readInlineText(line.text, env),
+    depth: indentColumns + line.indentColumns,
+  }))
+}
+
+function readTableRow(tokens: Token[], openIndex: number, env: Env): string {
+  const cells: string[] = []
+  for (let index = openIndex; tokens[index].type !== 'tr_close'; index += 1) {
+    if (tokens[index].type !== 'inline') continue
+    cells.push(readInlineText(cleanText(tokens[index].content), env))
+  }
+  return joinTableCells(cells)
+}
+
+/** Returns the blocks that start at `tokens[index]`. */
+function readBlocks(
+  tokens: Token[],
+  index: number,
+  listDepth: number,
+  env: Env
+): DocumentBlock[] {
+  const token = tokens[index]
+  const indentColumns = listDepth * TAB_WIDTH_COLUMNS
+  const isListItemStart = tokens[index - 1]?.type === 'list_item_open'
+
+  if (token.type === 'heading_open' && listDepth === 0) {
+    const text = readInlineText(cleanText(tokens[index + 1].content), env)
+    return [{ type: 'heading', text, depth: Number(token.tag.slice(1)) }]
+  }
+  if (token.type === 'heading_open' || token.type === 'paragraph_open') {
+    const lines = splitParagraph(tokens[index + 1].content, listDepth > 0)
+    const blocks = createParagraphs(lines, indentColumns, env)
+    if (isListItemStart) {
+      const depth = indentColumns - TAB_WIDTH_COLUMNS
+      blocks[0] = { type: 'listItem', text: blocks[0].text, depth }
+    }
+    return blocks
+  }
+  if (token.type === 'fence' || token.type === 'code_block') {
+    const lines = token.content.split('\n').map(parseIndentedLine)
+    const removedColumns = token.type === 'code_block' ? TAB_WIDTH_COLUMNS : 0
+    return createParagraphs(lines, indentColumns + removedColumns, env)
+  }
+  if (token.type === 'tr_open') {
+    const text = readTableRow(tokens, index, env)
+    return [{ type: 'listItem', text, depth: indentColumns }]
+  }
+  return []
 }
 
 export function parseMarkdown(markdown: string): ParsedRow[] {
-  const source = markdown.replace(FRONT_MATTER_PATTERN, '')
-  const blocks: DocumentBlock[] = []
-  let texts: string[] = []
-  for (const token of new MarkdownIt().parse(source, {})) {
-    if (token.type === 'inline') texts.push(readInlineText(token))
-    if (!/^(heading|paragraph|tr)_close$/.test(token.type)) continue
+  assertEstimatedRowCount(markdown, NON_BLANK_LINE_PATTERN)
+  const env: Env = {}
+  const tokens = blockParser.parse(removeMetadata(markdown), env)
 
-    const text = joinTableCells(texts)
-    const headingRank =
-      token.type === 'heading_close' ? Number(token.tag[1]) : undefined
-    if (text)
-      blocks.push({ text, headingRank, indent: Math.max(token.level, 2) })
-    texts = []
-  }
-  return nestUnderHeadings(blocks, 0)
+  let listDepth = 0
+  const blocks = tokens.flatMap((token, index) => {
+    if (token.tag === 'li') listDepth += token.nesting
+    return readBlocks(tokens, index, listDepth, env)
+  })
+  return nestDocumentBlocks(blocks, INDENT_TOLERANCE_COLUMNS)
 }

@@ -1,8 +1,9 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser'
 
 import { OutlineParseError } from '../../OutlineParseError'
-import { assertRowCount } from '../assertRowCount'
+import { assertEstimatedRowCount, assertRowCount } from '../assertRowCount'
 import type { ParsedRow } from '../ParsedOutline'
+import { isBlankLine, removeBullet } from '../text/bullets'
 import {
   findChild,
   findChildren,
@@ -15,6 +16,7 @@ import { createXmlError } from './createXmlError'
 import { removeFormatting } from './removeFormatting'
 
 const INDENTED_DECLARATION_PATTERN = /^(\s+)(<\?xml[^>]*>)/
+const OUTLINE_TAG_PATTERN = /<outline/g
 const BARE_AMPERSAND_PATTERN = /&(?!#?\w{1,20};)/g
 
 /** Repairs two harmless faults that XML forbids. Line numbers do not change. */
@@ -36,6 +38,16 @@ function parseXml(xml: string): XmlNode[] {
   }
 }
 
+function readNoteLines(outline: XmlNode): string[] {
+  const note = getAttribute(outline, '_note')
+  if (!note) return []
+  return note
+    .split(/[\r\n\u2028]+|<br ?\/?>/)
+    .map(removeFormatting)
+    .filter((line) => !isBlankLine(line))
+    .map(removeBullet)
+}
+
 function appendRows(
   rows: ParsedRow[],
   parent: XmlNode | undefined,
@@ -46,12 +58,10 @@ function appendRows(
     if (text) rows.push({ text, level })
 
     const childLevel = text ? level + 1 : level
-    for (const noteLine of getAttribute(outline, '_note')?.split(/[\r\n]+/) ??
-      []) {
-      const noteText = removeFormatting(noteLine)
-      if (noteText) rows.push({ text: noteText, level: childLevel })
-      assertRowCount(rows.length)
+    for (const noteLine of readNoteLines(outline)) {
+      rows.push({ text: noteLine, level: childLevel })
     }
+    assertRowCount(rows.length)
     appendRows(rows, outline, childLevel)
   }
 }
@@ -60,6 +70,7 @@ export function parseOpml(xml: string): { title: string; rows: ParsedRow[] } {
   if (!/\S/.test(xml)) throw new OutlineParseError('empty')
   if (!xml.includes('<opml')) throw new OutlineParseError('notOpml')
 
+  assertEstimatedRowCount(xml, OUTLINE_TAG_PATTERN)
   const root = parseXml(repairXml(xml)).find((node) => 'opml' in node)
   if (!root) throw new OutlineParseError('notOpml')
 

@@ -1,19 +1,8 @@
 import { windows1252toString } from '@exodus/bytes/single-byte.js'
 
 import { cleanText } from '../cleanText'
+import { removeHtmlTags } from '../removeHtmlTags'
 
-// Only known tags with name=value attributes match, so "B < PL" and
-// "<insert date>" stay.
-const ATTRIBUTES = String.raw`(?:\s+[\w-]+=[^<>]*|\s*/?)`
-const INLINE_TAG_PATTERN = new RegExp(
-  `</?(?:a|b|i|u|s|em|strong|span|font|mark|code|del|ins|strike|small|sub|sup|time|mention)${ATTRIBUTES}>`,
-  'gi'
-)
-// Case-sensitive, because "<P>" is more likely the plaintiff.
-const BLOCK_TAG_PATTERN = new RegExp(
-  `</?(?:br|hr|p|div|ul|ol|li|h[1-6]|blockquote|pre|img)${ATTRIBUTES}>`,
-  'g'
-)
 const HTML_ENTITY_PATTERN = /&(?:amp|lt|gt|quot|apos|#39|nbsp);/g
 const HTML_ENTITIES: Record<string, string> = {
   '&amp;': '&',
@@ -41,9 +30,7 @@ function decodeC1Control(character: string): string {
 export function removeFormatting(value: string): string {
   if (!FORMATTING_PATTERN.test(value)) return cleanText(value)
   return cleanText(
-    value
-      .replace(INLINE_TAG_PATTERN, '')
-      .replace(BLOCK_TAG_PATTERN, ' ')
+    removeHtmlTags(value)
       .replace(HTML_ENTITY_PATTERN, (entity) => HTML_ENTITIES[entity])
       .replace(MARKDOWN_LINK_PATTERN, '$1')
       .replace(MARKDOWN_EMPHASIS_PATTERN, '$2')

@@ -4,6 +4,10 @@ const BULLET_PATTERN =
   /^(?:[•◦▪▫‣⁃∙·●○■□◆◇❖➢➤►▶▸✓✔☐☑☒] ?|[-*+–—o] |-(?=[A-Za-z]))/
 const DECORATION_PATTERN = /^(?:o|[-*+–—_=~•◦▪▫‣⁃∙·●○■□◆◇❖➢➤►▶▸─━═ ]*)$/
 
+export function hasBullet(text: string): boolean {
+  return BULLET_PATTERN.test(text)
+}
+
 export function removeBullet(text: string): string {
   return text.replace(BULLET_PATTERN, '')
 }

@@ -3,6 +3,8 @@ import { cleanText } from '../cleanText'
 export type IndentedLine = { text: string; indentColumns: number }
 
 export const TAB_WIDTH_COLUMNS = 4
+/** One stray space is not a level. */
+export const INDENT_TOLERANCE_COLUMNS = 1
 
 // Word's Symbol and Wingdings bullets, which cleanText would drop. They must
 // count as the row's one marker.

@@ -2,12 +2,14 @@ import { assertRowCount } from '../assertRowCount'
 import { calculateLevels } from '../calculateLevels'
 import type { ParsedRow } from '../ParsedOutline'
 import { isBlankLine } from './bullets'
-import { type IndentedLine, parseIndentedLine } from './parseIndentedLine'
+import {
+  INDENT_TOLERANCE_COLUMNS,
+  type IndentedLine,
+  parseIndentedLine,
+} from './parseIndentedLine'
 import { removeListMarkers } from './removeListMarkers'
 
 const LINE_PATTERN = /[^\n\f\u0085\u2028\u2029]+/g
-// One stray space is not a level.
-const INDENT_TOLERANCE_COLUMNS = 1
 
 function readLines(text: string): IndentedLine[] {
   const lines: IndentedLine[] = []

@@ -85,7 +85,11 @@ export function removeListMarkers(rows: ParsedRow[]): ListItem[] {
     }
 
     // A row before a restart of the outermost list is that list's heading.
-    if (nextLabel && nextLabel.text === openLists[0]?.style) openLists = []
+    const isBeforeRestart =
+      nextLabel !== undefined &&
+      nextLabel.text === openLists[0]?.style &&
+      level === openLists[0].indentLevel
+    if (isBeforeRestart) openLists = []
     return { text: removeBullet(text), labelDepth: openLists.length }
   })
 }
