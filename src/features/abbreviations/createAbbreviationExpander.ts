@@ -1,6 +1,7 @@
 import type { TextRange } from '@/utils/TextRange'
-import { buildTrie, findPairsAt } from './abbreviationTrie'
-import { hasLetterOrDigit, normalizeTypography } from './characters'
+import { buildTrie } from './abbreviationTrie'
+import { findMatches, type Match } from './findMatches'
+import { formatMatch } from './formatMatch'
 
 export type AbbreviationPair = { short: string; spoken: string }
 
@@ -12,33 +13,34 @@ export type Expansion = { spokenText: string; replacements: Replacement[] }
 
 export type AbbreviationExpander = (text: string) => Expansion
 
+function applyMatches(text: string, matches: Match[]): Expansion {
+  const replacements: Replacement[] = []
+  let spokenText = ''
+  let sourceOffset = 0
+  let previousSpoken = ''
+  for (const match of matches) {
+    const unchangedText = text.slice(sourceOffset, match.range.start)
+    const previousCharacter = (unchangedText || previousSpoken).slice(-1)
+    const spoken = formatMatch(match, text, previousCharacter)
+    const start = spokenText.length + unchangedText.length
+    replacements.push({
+      sourceRange: match.range,
+      spokenRange: { start, end: start + spoken.length },
+    })
+    spokenText += unchangedText + spoken
+    sourceOffset = match.range.end
+    previousSpoken = spoken
+  }
+  return { spokenText: spokenText + text.slice(sourceOffset), replacements }
+}
+
+/**
+ * Returns a function that expands `pairs` in one pass. Its cost is linear in
+ * the text's length and independent of the number of pairs.
+ */
 export function createAbbreviationExpander(
   pairs: AbbreviationPair[]
 ): AbbreviationExpander {
   const trie = buildTrie(pairs)
-  return (text) => {
-    const normalizedText = normalizeTypography(text)
-    const replacements: Replacement[] = []
-    let spokenText = ''
-    let start = 0
-    while (start < text.length) {
-      const pair = findPairsAt(trie, normalizedText, start).find(
-        ({ short }) =>
-          !hasLetterOrDigit(
-            text.charAt(start - 1) + text.charAt(start + short.length)
-          )
-      )
-      const end = start + (pair?.short.length ?? 1)
-      const spokenStart = spokenText.length
-      spokenText += pair?.spoken ?? text[start]
-      if (pair) {
-        replacements.push({
-          sourceRange: { start, end },
-          spokenRange: { start: spokenStart, end: spokenText.length },
-        })
-      }
-      start = end
-    }
-    return { spokenText, replacements }
-  }
+  return (text) => applyMatches(text, findMatches(trie, text))
 }
