@@ -1,10 +1,44 @@
-const MAX_UTTERANCE_LENGTH = 400
+import { getTokenContext } from '@/features/abbreviations/getTokenContext'
+import { isSentenceEnd } from './isSentenceEnd'
 
-/** Returns the end of the sentence at `startOffset`, with trailing whitespace. */
+const MAX_SENTENCE_LENGTH = 400
+// A sentence end at the limit is recognized by the word after it.
+const LOOKAHEAD_LENGTH = 40
+const CLAUSE_BOUNDARY = /[,;:]["”'’)]?\s+|\s[-–]\s+|—\s*/g
+const WORD_BOUNDARY = /\s+/g
+
+function findSentenceEnd(excerpt: string): number | null {
+  for (const match of excerpt.matchAll(/(\S+)\s*/g)) {
+    const wordEnd = match.index + match[1].length
+    if (wordEnd > MAX_SENTENCE_LENGTH) break
+    const context = getTokenContext(excerpt, match.index, wordEnd)
+    const end = match.index + match[0].length
+    if (end === excerpt.length || isSentenceEnd(context)) return end
+  }
+  return null
+}
+
+function findLastMatchEnd(text: string, pattern: RegExp): number | null {
+  const match = [...text.matchAll(pattern)].pop()
+  return match ? match.index + match[0].length : null
+}
+
+function findSplitOffset(excerpt: string): number {
+  const prefix = excerpt.slice(0, MAX_SENTENCE_LENGTH)
+  const splitsSurrogatePair = /[\ud800-\udbff]$/.test(prefix)
+  return (
+    findLastMatchEnd(prefix, CLAUSE_BOUNDARY) ??
+    findLastMatchEnd(prefix, WORD_BOUNDARY) ??
+    (splitsSurrogatePair ? prefix.length - 1 : prefix.length)
+  )
+}
+
+/**
+ * Returns the end of the sentence at `startOffset` of the expanded `text`,
+ * with its trailing whitespace. A sentence over `MAX_SENTENCE_LENGTH` is split.
+ */
 export function findUtteranceEnd(text: string, startOffset: number): number {
-  const excerpt = text.slice(startOffset, startOffset + MAX_UTTERANCE_LENGTH)
-  const match = /\b[a-z]{4,}[.?!]\s+(?=[A-Z])/.exec(excerpt)
-  if (match) return startOffset + match.index + match[0].length
-  if (startOffset + excerpt.length === text.length) return text.length
-  return startOffset + (excerpt.lastIndexOf(' ') + 1 || excerpt.length)
+  const excerptEnd = startOffset + MAX_SENTENCE_LENGTH + LOOKAHEAD_LENGTH
+  const excerpt = text.slice(startOffset, excerptEnd)
+  return startOffset + (findSentenceEnd(excerpt) ?? findSplitOffset(excerpt))
 }

@@ -1,0 +1,39 @@
+const CLOSING_DELIMITERS = new Map([
+  ['(', ')'],
+  ['[', ']'],
+  ['"', '"'],
+  ["'", "'"],
+])
+
+/** An apostrophe or an inch mark has a quote's character but opens nothing. */
+function canOpen(text: string, index: number): boolean {
+  if (text[index] === '(' || text[index] === '[') return true
+  const startsWord = !/[\w.,?!)]/.test(text.charAt(index - 1))
+  const isElision = /^'(\d|s\b)/.test(text.slice(index, index + 3))
+  return startsWord && !isElision
+}
+
+function canClose(text: string, index: number): boolean {
+  return text[index] !== "'" || !/\w/.test(text.charAt(index + 1))
+}
+
+/**
+ * Replaces each colon, dash and question mark inside brackets or quotes with
+ * "_". `normalizedText` has straight apostrophes. No offset changes.
+ */
+export function maskEnclosedSeparators(normalizedText: string): string {
+  const text = normalizedText.replace(/[“”]/g, '"')
+  const characters = text.split('')
+  const expectedDelimiters: string[] = []
+  for (const [index, character] of characters.entries()) {
+    const closingDelimiter = CLOSING_DELIMITERS.get(character)
+    if (character === expectedDelimiters.at(-1) && canClose(text, index)) {
+      expectedDelimiters.pop()
+    } else if (closingDelimiter && canOpen(text, index)) {
+      expectedDelimiters.push(closingDelimiter)
+    } else if (expectedDelimiters.length > 0 && ':?-–—'.includes(character)) {
+      characters[index] = '_'
+    }
+  }
+  return characters.join('')
+}
