@@ -14,78 +14,78 @@ export type UnknownShorthand = {
 
 type Occurrence = { rowText: string; context: TokenContext }
 
-type WordIndex = {
-  occurrencesByShort: Map<string, Occurrence[]>
-  /** Counts of all other words, keyed in lowercase. */
-  wordCounts: Map<string, number>
-}
-
 const MAX_RESULT_COUNT = 12
 const MAX_CANDIDATE_LENGTH = 8
 const WORD = /[\wÀ-ž]+(?:[/&'][\wÀ-ž]+)*/g
+// A cheap test that spares most rows and words the full rules.
+const SHORTHAND_HINT = /[A-Z][\d&]*[A-Z]|\/|[A-Za-z]['‘’ʼ](?!s\b)[a-z]/
 
-function indexWords(rowTexts: string[]): WordIndex {
-  const occurrencesByShort = new Map<string, Occurrence[]>()
-  const wordCounts = new Map<string, number>()
-  for (const rowText of rowTexts) {
-    const text = maskAddresses(normalizeTypography(rowText))
-    for (const match of text.matchAll(WORD)) {
+function findCandidates(rowText: string): TokenContext[] {
+  if (!SHORTHAND_HINT.test(rowText)) return []
+  const text = maskAddresses(normalizeTypography(rowText))
+  return [...text.matchAll(WORD)]
+    .filter((match) => SHORTHAND_HINT.test(match[0]))
+    .map((match) => {
       const word = match[0].replace(/'s$/i, '')
-      if (word.length <= MAX_CANDIDATE_LENGTH && hasShorthandShape(word)) {
-        const context = getTokenContext(
-          text,
-          match.index,
-          match.index + word.length
-        )
-        if (isReporterName(context)) continue
-        const occurrences = occurrencesByShort.get(word) ?? []
-        occurrences.push({ rowText, context })
-        occurrencesByShort.set(word, occurrences)
-      } else {
-        const key = word.toLowerCase()
-        wordCounts.set(key, (wordCounts.get(key) ?? 0) + 1)
-      }
+      return getTokenContext(text, match.index, match.index + word.length)
+    })
+    .filter(
+      (context) =>
+        context.token.length <= MAX_CANDIDATE_LENGTH &&
+        hasShorthandShape(context.token) &&
+        !isReporterName(context)
+    )
+}
+
+/** Returns each candidate with its occurrences, most frequent first. */
+function rankCandidates(rowTexts: string[]): [string, Occurrence[]][] {
+  const occurrencesByShort = new Map<string, Occurrence[]>()
+  for (const rowText of rowTexts) {
+    for (const context of findCandidates(rowText)) {
+      const occurrences = occurrencesByShort.get(context.token) ?? []
+      occurrences.push({ rowText, context })
+      occurrencesByShort.set(context.token, occurrences)
     }
   }
-  return { occurrencesByShort, wordCounts }
+  return [...occurrencesByShort].sort(
+    ([, left], [, right]) => right.length - left.length
+  )
 }
 
 /** Returns an occurrence that shows `short` is not a word typed in capitals. */
 function findExample(
   short: string,
   occurrences: Occurrence[],
-  wordCounts: Map<string, number>
+  allText: string
 ): Occurrence | undefined {
   if (!isSpelledLikeWord(short)) return occurrences[0]
-  const wordCount = wordCounts.get(short.toLowerCase()) ?? 0
   const examples = occurrences.filter(
     ({ context }) => !isInCapitalizedHeading(context)
   )
-  const isOrdinaryWord = isFunctionWord(short) || wordCount >= examples.length
-  return isOrdinaryWord ? undefined : examples[0]
+  if (examples.length === 0 || isFunctionWord(short)) return undefined
+  const lowercaseCount = allText.split(` ${short.toLowerCase()} `).length - 1
+  return lowercaseCount < examples.length ? examples[0] : undefined
 }
 
-/** Returns the most frequent shorthand that is not in `knownShorts`, in descending order. */
+/** Returns the shorthand that is not in `knownShorts`, most frequent first. */
 export function findUnknownShorthand(
   rowTexts: string[],
   knownShorts: Set<string>
 ): UnknownShorthand[] {
   const normalizedShorts = new Set([...knownShorts].map(normalizeTypography))
   const isKnown = (short: string) => normalizedShorts.has(short)
-  const { occurrencesByShort, wordCounts } = indexWords(rowTexts)
+  const allText = ` ${rowTexts.join(' ')} `
   const results: UnknownShorthand[] = []
-  for (const [short, occurrences] of occurrencesByShort) {
+  for (const [short, occurrences] of rankCandidates(rowTexts)) {
     if (isKnown(short) || short.split(/[/&]/).every(isKnown)) continue
-    const example = findExample(short, occurrences, wordCounts)
-    if (example) {
-      results.push({
-        short,
-        count: occurrences.length,
-        exampleText: example.rowText,
-      })
-    }
+    const example = findExample(short, occurrences, allText)
+    if (!example) continue
+    results.push({
+      short,
+      count: occurrences.length,
+      exampleText: example.rowText,
+    })
+    if (results.length === MAX_RESULT_COUNT) break
   }
   return results
-    .sort((left, right) => right.count - left.count)
-    .slice(0, MAX_RESULT_COUNT)
 }

@@ -7,6 +7,7 @@ describe('isInCapitalizedHeading', () => {
     '{DUTY} OF CARE',
     'STRICT {TORT} applies',
     '{HELD}: no duty',
+    'no duty ({NOTE}: minority rule)',
     '{ALDER} v. Birch',
   ])('detects a heading in "%s"', (text) => {
     expect(isInCapitalizedHeading(parseTokenContext(text))).toBe(true)

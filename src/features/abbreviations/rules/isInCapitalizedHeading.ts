@@ -7,7 +7,10 @@ export function isInCapitalizedHeading({
 }: TokenContext): boolean {
   const hasCapitalizedNeighbor =
     /\b[A-Z]{2,}[ ,&/-]+$/.test(before) || /^[ ,&/-]+[A-Z]{2,}\b/.test(after)
-  const isLabel = !/[a-z]{2}/.test(before) && !/^('s|,)?[ -][a-z§]/.test(after)
+  const startsSentence = !/[a-z]{2}/.test(before) || /[.;?] [([]?$/.test(before)
+  const isLabel =
+    after.startsWith(':') ||
+    (startsSentence && !/^('s|,)?[ -][a-z§]/.test(after))
   const isInCaseName = /^ v\b/.test(after) || /\bv\.? $/.test(before)
   return hasCapitalizedNeighbor || isLabel || isInCaseName
 }

@@ -9,6 +9,7 @@ describe('isInCitation', () => {
     '412 {P}. 3d 77',
     '100 {P}. 55',
     'see {P}. 45',
+    '({P} 478)',
     '({D}. Mass. 1999)',
     '({D}. Utah 2001)',
   ])('detects a citation in "%s"', (text) => {

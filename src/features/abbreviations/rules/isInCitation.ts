@@ -8,7 +8,9 @@ function isReporterOrPage({ before, token, after }: TokenContext): boolean {
   if (/^\.? ?\d(d|th)\b(?! [a-z])/.test(after)) return /\d $/.test(before)
   // After an ordinary word, the period ends a sentence: "for P. 3 factors".
   const followsOrdinaryWord = /\b(?!(at|on|see) )[a-z]+ $/.test(before)
-  return token === 'P' && /^\. ?\d/.test(after) && !followsOrdinaryWord
+  return (
+    token === 'P' && /^(\. ?\d| \d{2,}\))/.test(after) && !followsOrdinaryWord
+  )
 }
 
 function isDistrictCourt({ token, after }: TokenContext): boolean {

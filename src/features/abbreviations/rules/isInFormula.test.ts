@@ -10,6 +10,7 @@ describe('isInFormula', () => {
     '{P} x $100',
     '{P} = 0.1',
     '{P} = probability of loss',
+    'Probability of harm ({P})',
     '2{π}r',
   ])('detects a variable in "%s"', (text) => {
     expect(isInFormula(parseTokenContext(text))).toBe(true)

@@ -5,7 +5,8 @@ const VARIABLE_BEFORE = /\b(?![DKPV])[A-Z]( ?[<>=≤≥≠+*×·÷/]=? ?| x )\(?
 const VARIABLE_AFTER = /^( ?[<>=≤≥≠+*×·÷/]=? ?| x |\()(?![DKPV])[A-Z]\b(?!\.\w)/
 const FACTOR_BEFORE = /\d( ?[*×·÷] ?| x )?$/
 const FACTOR_AFTER = /^( ?[*×·÷^] ?| x )\$?\d/
-const PROBABILITY_AFTER = /^ ?[=:(] ?(0?\.\d|(the )?(probability|likelihood))/i
+const PROBABILITY_BEFORE = /(probability|likelihood)[a-z ]* \($/i
+const PROBABILITY_AFTER = /^ ?[=:(] ?(0?\.\d|(\S+ )?(probability|likelihood))/i
 
 /** Whether the letter is a variable: "B < P x L", "P = probability". */
 export function isInFormula({ before, after }: TokenContext): boolean {
@@ -14,6 +15,7 @@ export function isInFormula({ before, after }: TokenContext): boolean {
     VARIABLE_AFTER.test(after) ||
     FACTOR_BEFORE.test(before) ||
     FACTOR_AFTER.test(after) ||
+    PROBABILITY_BEFORE.test(before) ||
     PROBABILITY_AFTER.test(after)
   )
 }

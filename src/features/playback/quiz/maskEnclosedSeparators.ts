@@ -1,3 +1,4 @@
+const DELIMITER_OR_SEPARATOR = /[()[\]"':?–—-]/g
 const CLOSING_DELIMITERS = new Map([
   ['(', ')'],
   ['[', ']'],
@@ -23,17 +24,16 @@ function canClose(text: string, index: number): boolean {
  */
 export function maskEnclosedSeparators(normalizedText: string): string {
   const text = normalizedText.replace(/[“”]/g, '"')
-  const characters = text.split('')
   const expectedDelimiters: string[] = []
-  for (const [index, character] of characters.entries()) {
+  return text.replace(DELIMITER_OR_SEPARATOR, (character, index: number) => {
     const closingDelimiter = CLOSING_DELIMITERS.get(character)
     if (character === expectedDelimiters.at(-1) && canClose(text, index)) {
       expectedDelimiters.pop()
     } else if (closingDelimiter && canOpen(text, index)) {
       expectedDelimiters.push(closingDelimiter)
-    } else if (expectedDelimiters.length > 0 && ':?-–—'.includes(character)) {
-      characters[index] = '_'
+    } else if (expectedDelimiters.length > 0) {
+      return '_'
     }
-  }
-  return characters.join('')
+    return character
+  })
 }
