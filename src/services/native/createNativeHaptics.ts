@@ -1,0 +1,6 @@
+import HapticFeedback from 'react-native-haptic-feedback'
+import type { Haptics } from '@/services/Haptics'
+
+export function createNativeHaptics(): Haptics {
+  return { playTick: () => HapticFeedback.trigger('impactLight') }
+}

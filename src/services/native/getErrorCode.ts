@@ -1,0 +1,6 @@
+/** Returns the code of a native rejection, which need not be an `Error`. */
+export function getErrorCode(error: unknown): unknown {
+  return typeof error === 'object' && error !== null && 'code' in error
+    ? error.code
+    : undefined
+}
