@@ -13,8 +13,9 @@ from obiter.dropbox import events_router, files_router, link_router
 from obiter.dropbox.http_client import create_http_client
 from obiter.error_handlers import register_error_handlers
 from obiter.errors import ErrorResponse
+from obiter.job_queue import create_job_queue
 from obiter.settings import Settings
-from obiter.tutorials import public_router
+from obiter.tutorials import operator_router, public_router
 
 MAX_JSON_BODY_BYTES = 64 * 1024
 
@@ -32,6 +33,7 @@ def create_app(settings: Settings) -> FastAPI:
                 "settings": settings,
                 "database": database,
                 "http_client": http_client,
+                "job_queue": create_job_queue(settings),
             }
 
     app = FastAPI(
@@ -44,6 +46,7 @@ def create_app(settings: Settings) -> FastAPI:
     )
     app.include_router(health.router)
     app.include_router(public_router.router)
+    app.include_router(operator_router.router, max_body_size=settings.max_upload_bytes)
     app.include_router(link_router.router, max_body_size=MAX_JSON_BODY_BYTES)
     app.include_router(files_router.router, max_body_size=MAX_JSON_BODY_BYTES)
     app.include_router(events_router.router)

@@ -5,6 +5,7 @@ They are coroutines because FastAPI runs plain functions in a thread pool.
 
 from typing import Annotated, cast
 
+from celery import Celery
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
@@ -22,5 +23,11 @@ async def get_database(connection: HTTPConnection) -> Database:
     return cast(Database, connection.state.database)
 
 
+async def get_job_queue(connection: HTTPConnection) -> Celery:
+    """Return the Celery app through which the API queues jobs."""
+    return cast(Celery, connection.state.job_queue)
+
+
 SettingsDependency = Annotated[Settings, Depends(get_settings)]
 DatabaseDependency = Annotated[Database, Depends(get_database)]
+JobQueueDependency = Annotated[Celery, Depends(get_job_queue)]

@@ -1,13 +1,16 @@
 """The resources that every Dropbox operation uses."""
 
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 
 import httpx2
+import jwt
 from cryptography.fernet import Fernet, InvalidToken
 
 from obiter.database import Database
 from obiter.errors import ApiError, ErrorCode
 from obiter.settings import DropboxSettings, Settings
+
+JWT_ALGORITHM = "HS256"
 
 
 @dataclass(frozen=True)
@@ -19,7 +22,7 @@ class DropboxContext:
     http_client: httpx2.AsyncClient
     callback_url: str
     cipher: Fernet
-    signing_key: str = field(repr=False)
+    signing_key: jwt.Key
 
     def encrypt_secret(self, secret: str) -> bytes:
         """Return the ciphertext to store for `secret`."""
@@ -46,5 +49,7 @@ def create_context(
         http_client=http_client,
         callback_url=f"{settings.public_url}/dropbox/callback",
         cipher=Fernet(settings.token_encryption_key.get_secret_value()),
-        signing_key=settings.token_signing_key.get_secret_value(),
+        signing_key=jwt.Key.load(
+            settings.token_signing_key.get_secret_value(), JWT_ALGORITHM
+        ),
     )

@@ -56,7 +56,7 @@ async def run_while_connected(
     finally:
         for task in tasks:
             task.cancel()
-        await asyncio.gather(*tasks, return_exceptions=True)
+        await asyncio.wait(tasks)
 
 
 @router.websocket("/events")

@@ -7,13 +7,12 @@ import jwt
 from sqlalchemy import delete, update
 
 from obiter.dropbox.api_models import Tokens
-from obiter.dropbox.context import DropboxContext
+from obiter.dropbox.context import JWT_ALGORITHM, DropboxContext
 from obiter.dropbox.models import DropboxLink
 from obiter.errors import ApiError, ErrorCode
 
 # Longer than a summer break, during which the app may not be opened.
 LINK_LIFETIME = timedelta(days=180)
-JWT_ALGORITHM = "HS256"
 JWT_AUDIENCE = "obiter:dropbox-link"
 
 
