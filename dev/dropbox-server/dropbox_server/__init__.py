@@ -1,0 +1,1 @@
+"""A development stand-in for Dropbox that serves a local directory."""
