@@ -1,112 +1,104 @@
 import type { ParsedRow } from '@/features/import/parseOutlineFile'
 
-import { pairSimilarSets } from './revisionMatching/pairSimilarSets'
+import { createSectionFinder } from './revisionMatching/createSectionFinder'
+import { groupIndexesByText } from './revisionMatching/groupIndexesByText'
+import { RevisionTree } from './revisionMatching/RevisionTree'
 
-type RowNode = {
-  index: number
-  text: string
-  children: RowNode[]
-  /** The index of the matching row in the other revision. */
-  matchIndex: number | null
+const UNMATCHED = -1
+
+/** The rows that share one path in a revision. */
+type Siblings = {
+  tree: RevisionTree
+  /** For every row of the revision, its index in the other revision. */
+  matchIndexes: Int32Array
+  indexes: number[]
 }
 
-function buildTree(rows: ParsedRow[]): { roots: RowNode[]; nodes: RowNode[] } {
-  const siblingsByLevel: RowNode[][] = [[]]
-  const nodes = rows.map(({ text, level }, index) => {
-    const node: RowNode = { index, text, children: [], matchIndex: null }
-    siblingsByLevel[level].push(node)
-    siblingsByLevel[level + 1] = node.children
-    return node
-  })
-  return { roots: siblingsByLevel[0], nodes }
+function createRootSiblings(rows: ParsedRow[]): Siblings {
+  const tree = new RevisionTree(rows)
+  const matchIndexes = new Int32Array(rows.length).fill(UNMATCHED)
+  return { tree, matchIndexes, indexes: tree.getRootIndexes() }
 }
 
-function groupByText(nodes: RowNode[]): Map<string, RowNode[]> {
-  const groups = new Map<string, RowNode[]>()
-  for (const node of nodes) {
-    const group = groups.get(node.text)
-    if (group) group.push(node)
-    else groups.set(node.text, [node])
-  }
-  return groups
+function getUnmatchedChildren(
+  { tree, matchIndexes }: Siblings,
+  parentIndexes: number[]
+): Siblings {
+  const indexes = parentIndexes
+    .flatMap((index) => tree.getChildIndexes(index))
+    .filter((index) => matchIndexes[index] === UNMATCHED)
+  return { tree, matchIndexes, indexes }
 }
 
-function linkNodes(previous: RowNode, next: RowNode) {
-  previous.matchIndex = next.index
-  next.matchIndex = previous.index
+function getUnmatchedSections({
+  tree,
+  matchIndexes,
+  indexes,
+}: Siblings): number[] {
+  return indexes.filter(
+    (index) => matchIndexes[index] === UNMATCHED && tree.isSection(index)
+  )
 }
 
-function isSection(node: RowNode): boolean {
-  return node.children.length > 0
+function groupSiblings({ tree, indexes }: Siblings): Map<string, number[]> {
+  return groupIndexesByText(indexes, (index) => [tree.getText(index)])
 }
 
-function isUnmatchedSection(node: RowNode): boolean {
-  return node.matchIndex === null && isSection(node)
-}
-
-function collectChildTexts(section: RowNode): Set<string> {
-  return new Set(section.children.map(({ text }) => text))
-}
-
-function collectLeafTexts(
-  section: RowNode,
-  texts = new Set<string>()
-): Set<string> {
-  for (const child of section.children) {
-    if (isSection(child)) collectLeafTexts(child, texts)
-    else texts.add(child.text)
-  }
-  return texts
-}
-
-function matchEqualTexts(previousNodes: RowNode[], nextNodes: RowNode[]) {
-  const previousGroups = groupByText(previousNodes)
-  groupByText(nextNodes).forEach((nextGroup, text) => {
-    const previousGroup = previousGroups.get(text)
-    if (!previousGroup) return
-
+function matchEqualTexts(previous: Siblings, next: Siblings) {
+  const previousGroups = groupSiblings(previous)
+  groupSiblings(next).forEach((nextGroup, text) => {
+    const previousGroup = previousGroups.get(text) ?? []
     const pairCount = Math.min(previousGroup.length, nextGroup.length)
     for (let occurrence = 0; occurrence < pairCount; occurrence += 1) {
-      linkNodes(previousGroup[occurrence], nextGroup[occurrence])
+      previous.matchIndexes[previousGroup[occurrence]] = nextGroup[occurrence]
+      next.matchIndexes[nextGroup[occurrence]] = previousGroup[occurrence]
     }
-    if (!nextGroup.some(isSection)) return
+    if (!nextGroup.some((index) => next.tree.isSection(index))) return
     // The children of rows with equal text share one path.
     matchSiblings(
-      previousGroup.flatMap(({ children }) => children),
-      nextGroup.flatMap(({ children }) => children)
+      getUnmatchedChildren(previous, previousGroup),
+      getUnmatchedChildren(next, nextGroup)
     )
   })
 }
 
 function matchRenamedSections(
-  previousNodes: RowNode[],
-  nextNodes: RowNode[],
-  collectTexts: (section: RowNode) => Set<string>
+  previous: Siblings,
+  next: Siblings,
+  getTexts: (tree: RevisionTree, sectionIndex: number) => Set<string>
 ) {
-  const previousSections = previousNodes.filter(isUnmatchedSection)
-  const nextSections = nextNodes.filter(isUnmatchedSection)
-  if (previousSections.length === 0 || nextSections.length === 0) return
+  const nextSections = getUnmatchedSections(next)
+  if (nextSections.length === 0) return
 
-  pairSimilarSets(
-    previousSections.map((section) => collectTexts(section)),
-    nextSections.map((section) => collectTexts(section))
-  ).forEach((previousIndex, nextIndex) => {
-    if (previousIndex === null) return
-    const previous = previousSections[previousIndex]
-    const next = nextSections[nextIndex]
-    linkNodes(previous, next)
+  const previousSections = getUnmatchedSections(previous)
+  const findSection = createSectionFinder(
+    previousSections.map((index) => getTexts(previous.tree, index))
+  )
+  for (const nextIndex of nextSections) {
+    const sectionIndex = findSection(getTexts(next.tree, nextIndex))
+    if (sectionIndex === null) continue
+
+    const previousIndex = previousSections[sectionIndex]
+    previous.matchIndexes[previousIndex] = nextIndex
+    next.matchIndexes[nextIndex] = previousIndex
     matchSiblings(
-      previous.children.filter(({ matchIndex }) => matchIndex === null),
-      next.children.filter(({ matchIndex }) => matchIndex === null)
+      getUnmatchedChildren(previous, [previousIndex]),
+      getUnmatchedChildren(next, [nextIndex])
     )
-  })
+  }
 }
 
-function matchSiblings(previousNodes: RowNode[], nextNodes: RowNode[]) {
-  matchEqualTexts(previousNodes, nextNodes)
+function matchSiblings(previous: Siblings, next: Siblings) {
+  if (previous.indexes.length === 0 || next.indexes.length === 0) return
+
+  matchEqualTexts(previous, next)
   // Leaves identify a section even when its subheadings were renamed too.
-  matchRenamedSections(previousNodes, nextNodes, collectLeafTexts)
-  matchRenamedSections(previousNodes, nextNodes, collectChildTexts)
+  matchRenamedSections(previous, next, (tree, index) =>
+    tree.getLeafTexts(index)
+  )
+  matchRenamedSections(previous, next, (tree, index) =>
+    tree.getChildTexts(index)
+  )
 }
 
 /**
@@ -118,7 +110,9 @@ export function matchRevisionRows(
   previousRows: ParsedRow[],
   nextRows: ParsedRow[]
 ): (number | null)[] {
-  const nextTree = buildTree(nextRows)
-  matchSiblings(buildTree(previousRows).roots, nextTree.roots)
-  return nextTree.nodes.map(({ matchIndex }) => matchIndex)
+  const next = createRootSiblings(nextRows)
+  matchSiblings(createRootSiblings(previousRows), next)
+  return Array.from(next.matchIndexes, (index) =>
+    index === UNMATCHED ? null : index
+  )
 }

@@ -9,28 +9,33 @@ import { getExtension } from './fileExtensions'
 
 type UnsupportedType = {
   code: OutlineParseErrorCode
-  signatures: string[]
+  signaturePattern: RegExp
   extensionPattern: RegExp
 }
 
-const HEADER_SIZE_BYTES = 8
+const HEADER_SIZE_BYTES = 12
 const ZIP_SIGNATURE = 'PK\x03\x04'
 // Word uses the compound file format for .doc files and for encrypted .docx
 // files. Only the latter have this stream, whose name is stored as UTF-16.
-const COMPOUND_FILE_SIGNATURE = '\xd0\xcf\x11\xe0'
+const COMPOUND_FILE_PATTERN = /^\xd0\xcf.\xe0/
 const ENCRYPTED_STREAM_NAME = [...'EncryptedPackage'].join('\0')
 
 const UNSUPPORTED_TYPES: UnsupportedType[] = [
-  { code: 'pdf', signatures: ['%PDF-'], extensionPattern: /^pdf$/ },
+  { code: 'pdf', signaturePattern: /^\s*%PDF-/, extensionPattern: /^pdf$/ },
   {
     code: 'legacyWord',
-    signatures: [COMPOUND_FILE_SIGNATURE],
+    signaturePattern: COMPOUND_FILE_PATTERN,
     extensionPattern: /^doc$/,
   },
-  { code: 'richText', signatures: ['{\\rtf'], extensionPattern: /^rtfd?$/ },
+  {
+    code: 'richText',
+    signaturePattern: /^\{\\rtf/,
+    extensionPattern: /^rtfd?$/,
+  },
   {
     code: 'image',
-    signatures: ['\x89PNG', '\xff\xd8\xff', 'GIF87a', 'GIF89a'],
+    signaturePattern:
+      /^(\x89PNG|\xff\xd8\xff|GIF8[79]a|RIFF.{4}WEBP|.{4}ftyp(hei|mif|avi))/s,
     extensionPattern: /^(png|jpe?g|gif|hei[cf]|webp|tiff?|bmp|svg)$/,
   },
 ]
@@ -58,17 +63,13 @@ export function detectContainer(
 
   const header = latin1toString(bytes.subarray(0, HEADER_SIZE_BYTES))
   if (header.startsWith(ZIP_SIGNATURE)) return 'zip'
-  if (
-    header.startsWith(COMPOUND_FILE_SIGNATURE) &&
-    isEncryptedWordFile(bytes)
-  ) {
+  if (COMPOUND_FILE_PATTERN.test(header) && isEncryptedWordFile(bytes)) {
     throw new OutlineParseError('passwordProtected')
   }
 
   const unsupportedType =
-    UNSUPPORTED_TYPES.find(({ signatures }) =>
-      signatures.some((signature) => header.startsWith(signature))
-    ) ?? UNSUPPORTED_TYPES.find((type) => type.extensionPattern.test(extension))
+    UNSUPPORTED_TYPES.find((type) => type.signaturePattern.test(header)) ??
+    UNSUPPORTED_TYPES.find((type) => type.extensionPattern.test(extension))
   if (unsupportedType) throw new OutlineParseError(unsupportedType.code)
   if (extension === 'docx') throw new OutlineParseError('damagedWord')
   return 'text'

@@ -2,7 +2,7 @@ import { assertRowCount } from './assertRowCount'
 import { calculateLevels } from './calculateLevels'
 import type { ParsedRow } from './ParsedOutline'
 import { isBlankLine } from './text/bullets'
-import { removeListMarkers } from './text/removeListMarkers'
+import { type ListItem, removeListMarkers } from './text/removeListMarkers'
 
 /** A paragraph of a Markdown or Word document. */
 export type DocumentBlock = {
@@ -15,11 +15,20 @@ export type DocumentBlock = {
 
 type Section = { heading: DocumentBlock; body: DocumentBlock[] }
 
-// Greater than any label depth, so that labels only order equal levels.
+// Greater than any tie-breaker, so that it only orders equal levels.
 const LEVEL_WEIGHT = 1000
 
 export function isHeading({ type }: DocumentBlock): boolean {
   return type === 'heading' || type === 'boldHeading'
+}
+
+function getTieBreaker(
+  { type }: DocumentBlock,
+  { hasLabel, labelDepth }: ListItem
+): number {
+  // A bold "Part One" owns the bold "I." and "II." that follow it.
+  const isPartHeading = type === 'boldHeading' && !hasLabel && labelDepth === 0
+  return type === 'heading' || isPartHeading ? 0 : 1 + labelDepth
 }
 
 /** Nests by depth and, at equal depth, by typed labels such as I. and A. */
@@ -33,10 +42,10 @@ function nestByDepth(blocks: DocumentBlock[], tolerance: number): ParsedRow[] {
       level: levels[index],
     }))
   )
-  const weights = items.map(({ labelDepth }, index) => {
-    const hasExplicitRank = blocks[index].type === 'heading'
-    return levels[index] * LEVEL_WEIGHT + (hasExplicitRank ? 0 : labelDepth)
-  })
+  const weights = items.map(
+    (item, index) =>
+      levels[index] * LEVEL_WEIGHT + getTieBreaker(blocks[index], item)
+  )
   return calculateLevels(weights, 0).map((level, index) => ({
     text: items[index].text,
     level,

@@ -18,7 +18,7 @@ import { splitParagraph } from './splitParagraph'
 const NON_BLANK_LINE_PATTERN = /\S.*/g
 
 // Inline markup is parsed row by row, after paragraphs are split into rows.
-const blockParser = new MarkdownIt().disable('inline')
+const blockParser = new MarkdownIt({ maxNesting: 500 }).disable('inline')
 
 function createParagraphs(
   lines: IndentedLine[],

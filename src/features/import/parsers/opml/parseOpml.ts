@@ -1,4 +1,4 @@
-import { XMLParser, XMLValidator } from 'fast-xml-parser'
+import { XMLParser } from 'fast-xml-parser'
 
 import { OutlineParseError } from '../../OutlineParseError'
 import { assertEstimatedRowCount, assertRowCount } from '../assertRowCount'
@@ -12,23 +12,14 @@ import {
   XML_PARSER_OPTIONS,
   type XmlNode,
 } from '../xmlNodes'
+import { assertWellFormedXml } from './assertWellFormedXml'
 import { createXmlError } from './createXmlError'
 import { removeFormatting } from './removeFormatting'
 
-const INDENTED_DECLARATION_PATTERN = /^(\s+)(<\?xml[^>]*>)/
 const OUTLINE_TAG_PATTERN = /<outline/g
-const BARE_AMPERSAND_PATTERN = /&(?!#?\w{1,20};)/g
-
-/** Repairs two harmless faults that XML forbids. Line numbers do not change. */
-function repairXml(xml: string): string {
-  return xml
-    .replace(INDENTED_DECLARATION_PATTERN, '$2$1')
-    .replace(BARE_AMPERSAND_PATTERN, '&amp;')
-}
 
 function parseXml(xml: string): XmlNode[] {
-  const validation = XMLValidator.validate(xml)
-  if (validation !== true) throw createXmlError(xml, validation.err)
+  assertWellFormedXml(xml)
   try {
     return new XMLParser(XML_PARSER_OPTIONS).parse(xml)
   } catch (error) {
@@ -71,7 +62,7 @@ export function parseOpml(xml: string): { title: string; rows: ParsedRow[] } {
   if (!xml.includes('<opml')) throw new OutlineParseError('notOpml')
 
   assertEstimatedRowCount(xml, OUTLINE_TAG_PATTERN)
-  const root = parseXml(repairXml(xml)).find((node) => 'opml' in node)
+  const root = parseXml(xml).find((node) => 'opml' in node)
   if (!root) throw new OutlineParseError('notOpml')
 
   const rows: ParsedRow[] = []

@@ -4,6 +4,7 @@ import { type Label, type Numeral, parseLabel } from './parseLabel'
 
 export type ListItem = {
   text: string
+  hasLabel: boolean
   /** The number of labelled items that contain this one. */
   labelDepth: number
 }
@@ -44,6 +45,20 @@ function findListDepth(
   return isNextCycle ? childDepth : list.depth
 }
 
+/** After "h.", "i." is Roman when the "ii." after it has no list to continue. */
+function selectNumerals(
+  siblingLists: OpenList[],
+  { numerals }: Label,
+  nextLabel: Label | undefined
+): Numeral[] {
+  const isRomanListStart =
+    numerals.length > 1 &&
+    numerals[0].ordinal === 1 &&
+    nextLabel?.numerals[0].style === numerals[0].style &&
+    !continueList(siblingLists, nextLabel.numerals)
+  return isRomanListStart ? [numerals[0]] : numerals
+}
+
 /** Returns undefined when `label` is an abbreviation and not a list label. */
 function resolveList(
   openLists: OpenList[],
@@ -54,11 +69,7 @@ function resolveList(
   const siblingLists = openLists.filter(
     (list) => list.indentLevel === indentLevel
   )
-  // Before "ii.", the label "i." starts a Roman list even after "h.".
-  const isBeforeRomanTwo = /\bii\b/i.test(nextLabel?.text ?? '')
-  const numerals = isBeforeRomanTwo
-    ? label.numerals.slice(0, 1)
-    : label.numerals
+  const numerals = selectNumerals(siblingLists, label, nextLabel)
 
   const continuedList = continueList(siblingLists, numerals)
   if (continuedList || ABBREVIATIONS.has(label.text)) return continuedList
@@ -81,7 +92,11 @@ export function removeListMarkers(rows: ParsedRow[]): ListItem[] {
     if (list) {
       openLists.length = list.depth
       openLists.push(list)
-      return { text: text.slice(label.text.length + 1), labelDepth: list.depth }
+      return {
+        text: text.slice(label.text.length + 1),
+        hasLabel: true,
+        labelDepth: list.depth,
+      }
     }
 
     // A row before a restart of the outermost list is that list's heading.
@@ -90,6 +105,10 @@ export function removeListMarkers(rows: ParsedRow[]): ListItem[] {
       nextLabel.text === openLists[0]?.style &&
       level === openLists[0].indentLevel
     if (isBeforeRestart) openLists = []
-    return { text: removeBullet(text), labelDepth: openLists.length }
+    return {
+      text: removeBullet(text),
+      hasLabel: false,
+      labelDepth: openLists.length,
+    }
   })
 }

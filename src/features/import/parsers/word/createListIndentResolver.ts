@@ -4,54 +4,72 @@ import {
   parseInteger,
   readParagraphProperties,
 } from './paragraphProperties'
+import { INDENT_TOLERANCE_TWIPS, TAB_WIDTH_TWIPS } from './wordIndents'
 
-export type ListIndentResolver = (listId: number, listLevel: number) => number
+export type ListIndentResolver = (
+  listId: number,
+  listLevel: number,
+  ownIndentTwips: number | undefined
+) => number
 
-export const TAB_WIDTH_TWIPS = 720
-const LIST_LEVEL_COUNT = 9
-
-/** Each level is indented past the previous one, even if the list is not. */
-function readLevelIndents(levelNodes: XmlNode[]): number[] {
-  const indents: number[] = []
-  for (let level = 0; level < LIST_LEVEL_COUNT; level += 1) {
-    const node = levelNodes.find(
-      (levelNode) => getAttribute(levelNode, 'w:ilvl') === String(level)
-    )
-    const indent = node && readParagraphProperties(node).leftIndentTwips
-    const previousIndent = indents.at(-1) ?? 0
-    const isUsable =
-      indent !== undefined && (level === 0 || indent > previousIndent)
-    indents.push(isUsable ? indent : previousIndent + TAB_WIDTH_TWIPS)
-  }
-  return indents
+function getLevelKey(
+  listId: number | undefined,
+  listLevel: number | undefined
+): string {
+  return `${listId}:${listLevel}`
 }
 
-/** Returns a function that gives the left indent of a list level in twips. */
-export function createListIndentResolver(
+function readDefinedIndents(
   numbering: XmlNode | undefined
-): ListIndentResolver {
+): Map<string, number> {
   const definitionsById = new Map(
     findChildren(numbering, 'w:abstractNum').map((node) => [
       getAttribute(node, 'w:abstractNumId'),
       node,
     ])
   )
-  const indentsByListId = new Map(
-    findChildren(numbering, 'w:num').map((list) => {
-      const definition = definitionsById.get(
-        getChildValue(list, 'w:abstractNumId')
+  const indents = new Map<string, number>()
+  for (const list of findChildren(numbering, 'w:num')) {
+    const listId = parseInteger(getAttribute(list, 'w:numId'))
+    const definition = definitionsById.get(
+      getChildValue(list, 'w:abstractNumId')
+    )
+    const levels = [definition, ...findChildren(list, 'w:lvlOverride')].flatMap(
+      (node) => findChildren(node, 'w:lvl')
+    )
+    for (const level of levels) {
+      const key = getLevelKey(
+        listId,
+        parseInteger(getAttribute(level, 'w:ilvl'))
       )
-      const levelNodes = [
-        ...findChildren(list, 'w:lvlOverride'),
-        definition,
-      ].flatMap((node) => findChildren(node, 'w:lvl'))
-      return [
-        parseInteger(getAttribute(list, 'w:numId')),
-        readLevelIndents(levelNodes),
-      ]
-    })
-  )
-  return (listId, listLevel) =>
-    indentsByListId.get(listId)?.[listLevel] ??
-    (listLevel + 1) * TAB_WIDTH_TWIPS
+      const { leftIndentTwips } = readParagraphProperties(level)
+      if (leftIndentTwips !== undefined) indents.set(key, leftIndentTwips)
+    }
+  }
+  return indents
+}
+
+/**
+ * Returns a function that gives a list item's indent in twips. Call it in
+ * document order: it keeps each item right of its parent in the same list.
+ */
+export function createListIndentResolver(
+  numbering: XmlNode | undefined
+): ListIndentResolver {
+  const definedIndents = readDefinedIndents(numbering)
+  const latestIndents = new Map<string, number>()
+
+  return (listId, listLevel, ownIndentTwips) => {
+    const key = getLevelKey(listId, listLevel)
+    const parentIndent =
+      latestIndents.get(getLevelKey(listId, listLevel - 1)) ?? -Infinity
+    const indent = Math.max(
+      ownIndentTwips ??
+        definedIndents.get(key) ??
+        (listLevel + 1) * TAB_WIDTH_TWIPS,
+      parentIndent + 2 * INDENT_TOLERANCE_TWIPS
+    )
+    latestIndents.set(key, indent)
+    return indent
+  }
 }

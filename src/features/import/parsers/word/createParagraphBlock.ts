@@ -7,13 +7,11 @@ import {
 } from '../text/parseIndentedLine'
 import { parseLabel } from '../text/parseLabel'
 import { findChild, type XmlNode } from '../xmlNodes'
-import {
-  type ListIndentResolver,
-  TAB_WIDTH_TWIPS,
-} from './createListIndentResolver'
+import type { ListIndentResolver } from './createListIndentResolver'
 import type { StyleResolver } from './createStyleResolver'
 import { getChildValue, readParagraphProperties } from './paragraphProperties'
 import type { TextRun } from './readParagraphContent'
+import { TAB_WIDTH_TWIPS } from './wordIndents'
 
 export type WordFormatting = {
   resolveStyle: StyleResolver
@@ -64,7 +62,7 @@ export function createParagraphBlock(
     // A list applied to the paragraph itself overrides its style's indent.
     const isOwnList = 'listId' in ownProperties || 'listLevel' in ownProperties
     const { leftIndentTwips } = isOwnList ? ownProperties : properties
-    const depth = leftIndentTwips ?? resolveListIndent(listId, listLevel)
+    const depth = resolveListIndent(listId, listLevel, leftIndentTwips)
     return { type: 'listItem', text, depth }
   }
 

@@ -1,7 +1,7 @@
 import { joinTableCells } from '../joinTableCells'
 import { type DocumentBlock, isHeading } from '../nestDocumentBlocks'
-import { TAB_WIDTH_TWIPS } from './createListIndentResolver'
 import { BOLD_HEADING_RANK } from './createParagraphBlock'
+import { TAB_WIDTH_TWIPS } from './wordIndents'
 
 export function indentBlocks(
   blocks: DocumentBlock[],

@@ -15,9 +15,8 @@ import { alignCell, flattenTableRow, indentBlocks } from './flattenTableRow'
 import { getChildValue } from './paragraphProperties'
 import { readParagraphContent } from './readParagraphContent'
 import { readWordParts } from './readWordParts'
+import { INDENT_TOLERANCE_TWIPS } from './wordIndents'
 
-// Dragging the ruler leaves differences of up to 1/16 inch between siblings.
-const INDENT_TOLERANCE_TWIPS = 90
 const WRAPPER_TAGS = new Set([
   'w:sdt',
   'w:sdtContent',
