@@ -4,7 +4,7 @@ export function joinTableCells(cells: string[]): string {
   return filledCells
     .map((cell, index) => {
       const isLast = index === filledCells.length - 1
-      if (isLast || /[:;]$/.test(cell)) return cell
+      if (isLast || /[:;?!]$/.test(cell)) return cell
       return cell + (index === 0 ? ':' : ';')
     })
     .join(' ')

@@ -93,6 +93,7 @@ describe('inline markup', () => {
       'Palsgraf and Hand',
     ],
     ['> [!note] Duty', 'Duty'],
+    ['Duty\0', 'Duty'],
     ['[T]he duty [sic]', '[T]he duty [sic]'],
   ])('reads %j as %j', async (markdown, expectedText) => {
     expect(await parseToLines('Torts.md', markdown)).toEqual([expectedText])

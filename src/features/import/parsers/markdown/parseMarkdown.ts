@@ -1,6 +1,7 @@
 import MarkdownIt, { type Env, type Token } from 'markdown-it'
 
 import { assertEstimatedRowCount } from '../assertRowCount'
+import { BOLD_HEADING_RANK, isSentence } from '../boldHeadings'
 import { cleanText } from '../cleanText'
 import { joinTableCells } from '../joinTableCells'
 import { type DocumentBlock, nestDocumentBlocks } from '../nestDocumentBlocks'
@@ -16,9 +17,14 @@ import { removeMetadata } from './removeMetadata'
 import { splitParagraph } from './splitParagraph'
 
 const NON_BLANK_LINE_PATTERN = /\S.*/g
+const BOLD_LINE_PATTERN = /^\*\*[^*\n]+\*\*:?$/
+// markdown-it drops deeper content, and each list level nests two tokens.
+const MAX_TOKEN_NESTING = 250
 
 // Inline markup is parsed row by row, after paragraphs are split into rows.
-const blockParser = new MarkdownIt({ maxNesting: 500 }).disable('inline')
+const blockParser = new MarkdownIt({ maxNesting: MAX_TOKEN_NESTING }).disable(
+  'inline'
+)
 
 function createParagraphs(
   lines: IndentedLine[],
@@ -62,6 +68,16 @@ function readBlocks(
     if (isListItemStart) {
       const depth = indentColumns - TAB_WIDTH_COLUMNS
       blocks[0] = { type: 'listItem', text: blocks[0].text, depth }
+    } else if (
+      token.level === 0 &&
+      BOLD_LINE_PATTERN.test(lines[0].text) &&
+      !isSentence(blocks[0].text)
+    ) {
+      blocks[0] = {
+        type: 'boldHeading',
+        text: blocks[0].text,
+        depth: BOLD_HEADING_RANK,
+      }
     }
     return blocks
   }
@@ -80,7 +96,9 @@ function readBlocks(
 export function parseMarkdown(markdown: string): ParsedRow[] {
   assertEstimatedRowCount(markdown, NON_BLANK_LINE_PATTERN)
   const env: Env = {}
-  const tokens = blockParser.parse(removeMetadata(markdown), env)
+  // CommonMark would turn NUL into a visible replacement character.
+  const source = removeMetadata(markdown).replaceAll('\0', '')
+  const tokens = blockParser.parse(source, env)
 
   let listDepth = 0
   const blocks = tokens.flatMap((token, index) => {

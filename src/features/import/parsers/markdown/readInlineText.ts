@@ -4,6 +4,8 @@ import { cleanText } from '../cleanText'
 import { removeHtmlTags } from '../removeHtmlTags'
 
 const MARKUP_PATTERN = /[\\`*_~[<&=^]/
+// A line with this much markup is not prose, and its tokens could exhaust memory.
+const MAX_PART_COUNT = 10_000
 
 /** Syntax that Obsidian, Notion and GitHub add to CommonMark. */
 const EXTENSION_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
@@ -38,7 +40,8 @@ function readToken(token: Token, previousToken: Token | undefined): string {
 
 /** Removes markup from one clean line. `env` holds the link definitions. */
 export function readInlineText(line: string, env: Env): string {
-  if (!MARKUP_PATTERN.test(line)) return line
+  const partCount = line.split(MARKUP_PATTERN, MAX_PART_COUNT).length
+  if (partCount <= 1 || partCount === MAX_PART_COUNT) return line
 
   const commonMark = EXTENSION_REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),

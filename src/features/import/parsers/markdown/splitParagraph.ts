@@ -6,6 +6,9 @@ import {
 } from '../text/parseIndentedLine'
 import { parseLabel } from '../text/parseLabel'
 
+// As in the "**Facts:**" and "**Holding**:" lines of a case brief.
+const BOLD_CAPTION_PATTERN = /^\*\*[^*]+(:\*\*|\*\*:)/
+
 function hasHardBreak(sourceLine: string): boolean {
   return sourceLine.endsWith('  ') || sourceLine.endsWith('\\')
 }
@@ -32,7 +35,10 @@ export function splitParagraph(
     const label = parseLabel(line.text)
     hasOpenList ||=
       label !== undefined && (index === 0 || label.numerals[0].ordinal === 1)
-    const hasMarker = (label && hasOpenList) || hasBullet(line.text)
+    const hasMarker =
+      (label && hasOpenList) ||
+      hasBullet(line.text) ||
+      BOLD_CAPTION_PATTERN.test(line.text)
 
     if (index === 0 || hasMarker || hasHardBreak(sourceLines[index - 1])) {
       rows.push(line)

@@ -1,3 +1,8 @@
+import {
+  BOLD_HEADING_RANK,
+  CENTERED_HEADING_RANK,
+  isSentence,
+} from '../boldHeadings'
 import type { DocumentBlock } from '../nestDocumentBlocks'
 import { hasBullet } from '../text/bullets'
 import {
@@ -19,20 +24,13 @@ export type WordFormatting = {
 }
 
 const BODY_OUTLINE_LEVEL = 9
-// Both rank below every heading style.
-const CENTERED_HEADING_RANK = 9
-export const BOLD_HEADING_RANK = 10
-const MAX_BOLD_HEADING_LENGTH = 120
 const COLUMN_WIDTH_TWIPS = TAB_WIDTH_TWIPS / TAB_WIDTH_COLUMNS
 
-/** Many students make a heading with bold type instead of a heading style. */
 function isBoldHeading(text: string, runs: TextRun[]): boolean {
   const wordRuns = runs.filter((run) => /\w/.test(run.text))
   if (!wordRuns[0]?.isBold || hasBullet(text)) return false
   if (parseLabel(text)) return true
-
-  const isSentence = text.length > MAX_BOLD_HEADING_LENGTH || text.endsWith('.')
-  return !isSentence && wordRuns.every(({ isBold }) => isBold)
+  return !isSentence(text) && wordRuns.every(({ isBold }) => isBold)
 }
 
 /** Returns undefined for an empty paragraph or a table of contents entry. */

@@ -1,6 +1,6 @@
+import { BOLD_HEADING_RANK } from '../boldHeadings'
 import { joinTableCells } from '../joinTableCells'
 import { type DocumentBlock, isHeading } from '../nestDocumentBlocks'
-import { BOLD_HEADING_RANK } from './createParagraphBlock'
 import { TAB_WIDTH_TWIPS } from './wordIndents'
 
 export function indentBlocks(
