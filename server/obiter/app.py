@@ -16,6 +16,7 @@ from obiter.errors import ErrorResponse
 from obiter.job_queue import create_job_queue
 from obiter.settings import Settings
 from obiter.tutorials import operator_router, public_router
+from obiter.tutorials.listing import TutorialListLoader
 
 MAX_JSON_BODY_BYTES = 64 * 1024
 
@@ -34,6 +35,7 @@ def create_app(settings: Settings) -> FastAPI:
                 "database": database,
                 "http_client": http_client,
                 "job_queue": create_job_queue(settings),
+                "tutorial_list": TutorialListLoader(database, settings.public_url),
             }
 
     app = FastAPI(

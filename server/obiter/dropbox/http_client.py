@@ -1,7 +1,9 @@
 """HTTP requests to Dropbox: error classification and bounded retries."""
 
 import logging
+import ssl
 from collections.abc import Awaitable, Callable
+from functools import cache
 from http import HTTPStatus
 from typing import TypeVar
 
@@ -37,10 +39,16 @@ class RejectedRequestError(ApiError):
         self.details = details
 
 
+@cache
+def get_ssl_context() -> ssl.SSLContext:
+    """Return one TLS context, since loading certificates blocks the event loop."""
+    return httpx2.create_ssl_context()
+
+
 def create_http_client() -> httpx2.AsyncClient:
     """Return a client with no connection limit, since each longpoll holds one."""
     limits = httpx2.Limits(max_connections=None, max_keepalive_connections=20)
-    return httpx2.AsyncClient(limits=limits)
+    return httpx2.AsyncClient(limits=limits, verify=get_ssl_context())
 
 
 def parse_result(model: type[Model], json_text: str | bytes) -> Model:

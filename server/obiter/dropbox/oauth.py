@@ -10,7 +10,12 @@ from authlib.integrations.httpx_client import AsyncOAuth2Client
 
 from obiter.dropbox.api_models import Tokens
 from obiter.dropbox.context import DropboxContext
-from obiter.dropbox.http_client import call_with_retries, parse_result, read_error
+from obiter.dropbox.http_client import (
+    call_with_retries,
+    get_ssl_context,
+    parse_result,
+    read_error,
+)
 from obiter.errors import ApiError, ErrorCode
 
 READ_ONLY_SCOPES = "account_info.read files.metadata.read files.content.read"
@@ -29,6 +34,7 @@ def create_oauth_client(context: DropboxContext) -> AsyncOAuth2Client:
         redirect_uri=context.callback_url,
         code_challenge_method="S256",
         timeout=context.settings.timeout_sec,
+        verify=get_ssl_context(),
         event_hooks={"response": [raise_transient_error]},
     )
 

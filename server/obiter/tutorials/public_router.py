@@ -2,16 +2,15 @@
 
 import hashlib
 from http import HTTPStatus
+from typing import Annotated, cast
 
 import aiofiles.os
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter, Depends, Request, Response
 from fastapi.responses import FileResponse
-from pydantic import TypeAdapter
-from sqlalchemy import select
 
-from obiter.dependencies import DatabaseDependency, SettingsDependency
+from obiter.dependencies import SettingsDependency
 from obiter.errors import ApiError, ErrorCode, describe_errors
-from obiter.tutorials.models import Tutorial
+from obiter.tutorials.listing import TutorialListLoader
 from obiter.tutorials.schemas import TutorialResponse
 from obiter.tutorials.storage import get_video_path
 
@@ -20,18 +19,11 @@ from obiter.tutorials.storage import get_video_path
 CACHE_CONTROL = "public, max-age=0, s-maxage=60, must-revalidate"
 
 router = APIRouter(tags=["tutorials"])
-tutorial_list_adapter = TypeAdapter(list[TutorialResponse])
 
 
-def build_tutorial_response(tutorial: Tutorial, public_url: str) -> TutorialResponse:
-    """Return `tutorial` with its absolute video URL."""
-    return TutorialResponse(
-        id=tutorial.id,
-        title=tutorial.title,
-        duration_sec=tutorial.duration_sec,
-        video_url=f"{public_url}/media/{tutorial.id}.mp4",
-        order=tutorial.order,
-    )
+async def get_list_loader(request: Request) -> TutorialListLoader:
+    """Return the process's loader."""
+    return cast(TutorialListLoader, request.state.tutorial_list)
 
 
 def build_cacheable_response(body: bytes, if_none_match: str) -> Response:
@@ -49,15 +41,10 @@ def build_cacheable_response(body: bytes, if_none_match: str) -> Response:
     responses={304: {"description": "`If-None-Match` holds the current ETag"}},
 )
 async def list_tutorials(
-    request: Request, database: DatabaseDependency, settings: SettingsDependency
+    request: Request, loader: Annotated[TutorialListLoader, Depends(get_list_loader)]
 ) -> Response:
     """Return the published tutorials sorted by `order`."""
-    async with database() as session:
-        rows = await session.scalars(
-            select(Tutorial).order_by(Tutorial.order, Tutorial.id)
-        )
-        tutorials = [build_tutorial_response(row, settings.public_url) for row in rows]
-    body = tutorial_list_adapter.dump_json(tutorials)
+    body = await loader.load_json()
     return build_cacheable_response(body, request.headers.get("If-None-Match", ""))
 
 

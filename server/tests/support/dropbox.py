@@ -6,6 +6,8 @@ import httpx2
 from fastapi import Request
 
 from dropbox_server.errors import build_tagged_error
+from obiter.dropbox.http_client import get_ssl_context
+from tests.support.servers import WAIT_TIMEOUT_SEC
 
 TOKEN_PATH = "/oauth2/token"
 LISTING_PATH = "/2/files/list_folder"
@@ -58,7 +60,13 @@ def begin_authorization(client, target="app"):
 def submit_consent(authorization, decision="allow"):
     """Press a button on the consent page and return the callback URL."""
     url = authorization["authorizationUrl"]
-    return httpx2.post(url, data={"decision": decision}).headers["Location"]
+    response = httpx2.post(
+        url,
+        data={"decision": decision},
+        timeout=WAIT_TIMEOUT_SEC,
+        verify=get_ssl_context(),
+    )
+    return response.headers["Location"]
 
 
 def obtain_completion_code(client, authorization):

@@ -1,5 +1,11 @@
 """`GET /tutorials`."""
 
+import asyncio
+
+from sqlalchemy import event
+
+from obiter.database import open_database
+from obiter.tutorials.listing import TutorialListLoader
 from tests.support.tutorials import encode_video, list_titles
 
 
@@ -46,3 +52,20 @@ def test_publishing_invalidates_the_etag(client, publish_video):
     publish_video()
 
     assert client.get("/tutorials", headers={"If-None-Match": etag}).status_code == 200
+
+
+def test_concurrent_requests_share_one_query(settings):
+    checkouts = []
+
+    async def load_concurrently():
+        async with open_database(settings) as database:
+            pool = database.kw["bind"].pool
+            event.listen(
+                pool, "checkout", lambda *arguments: checkouts.append(arguments)
+            )
+            loader = TutorialListLoader(database, settings.public_url)
+            return await asyncio.gather(loader.load_json(), loader.load_json())
+
+    bodies = asyncio.run(load_concurrently())
+
+    assert (bodies, len(checkouts)) == ([b"[]", b"[]"], 1)
