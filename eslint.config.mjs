@@ -1,8 +1,9 @@
 import js from '@eslint/js'
 import tanstackQuery from '@tanstack/eslint-plugin-query'
+import { defineConfig, globalIgnores } from 'eslint/config'
 import prettier from 'eslint-config-prettier'
 import reactHooks from 'eslint-plugin-react-hooks'
-import { defineConfig, globalIgnores } from 'eslint/config'
+import importSort from 'eslint-plugin-simple-import-sort'
 import globals from 'globals'
 import tseslint from 'typescript-eslint'
 
@@ -44,6 +45,15 @@ export default defineConfig(
   js.configs.recommended,
   tseslint.configs.recommended,
   tanstackQuery.configs['flat/recommended'],
+  {
+    plugins: { 'import-sort': importSort },
+    rules: {
+      'import-sort/imports': [
+        'error',
+        { groups: [['^\\u0000', '^node:', '^@?\\w', '^@/', '^\\.']] },
+      ],
+    },
+  },
   {
     files: ['{src,dev}/**/*.{ts,tsx}'],
     extends: [reactHooks.configs.flat.recommended],

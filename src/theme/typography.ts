@@ -1,0 +1,40 @@
+import { Platform, type TextStyle } from 'react-native'
+
+export const fontFamilies = {
+  sans: 'Inter-Regular',
+  sansMedium: 'Inter-Medium',
+  sansSemiBold: 'Inter-SemiBold',
+  serif: 'Literata-Regular',
+  serifSemiBold: 'Literata-SemiBold',
+  monospace: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+}
+
+function createTextStyle(
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number
+): Required<Pick<TextStyle, 'fontFamily' | 'fontSize' | 'lineHeight'>> {
+  return { fontFamily, fontSize, lineHeight }
+}
+
+/** The serif is for titles and the student's own text. */
+export const typography = {
+  display: createTextStyle(fontFamilies.serifSemiBold, 30, 38),
+  title: createTextStyle(fontFamilies.serifSemiBold, 22, 28),
+  playerLarge: createTextStyle(fontFamilies.serif, 28, 40),
+  playerMedium: createTextStyle(fontFamilies.serif, 22, 32),
+  playerSmall: createTextStyle(fontFamilies.serif, 18, 27),
+  rowTopSection: createTextStyle(fontFamilies.serifSemiBold, 18, 24),
+  rowSection: createTextStyle(fontFamilies.serifSemiBold, 16, 23),
+  row: createTextStyle(fontFamilies.serif, 16, 23),
+  heading: createTextStyle(fontFamilies.sansSemiBold, 16, 22),
+  bodyStrong: createTextStyle(fontFamilies.sansSemiBold, 15, 20),
+  bodyMedium: createTextStyle(fontFamilies.sansMedium, 15, 20),
+  body: createTextStyle(fontFamilies.sans, 15, 20),
+  captionStrong: createTextStyle(fontFamilies.sansSemiBold, 13, 18),
+  caption: createTextStyle(fontFamilies.sans, 13, 18),
+  footnote: createTextStyle(fontFamilies.sans, 11, 14),
+  code: createTextStyle(fontFamilies.monospace, 13, 18),
+}
+
+export type TextVariant = keyof typeof typography
