@@ -1,0 +1,26 @@
+import { useEffect, useState } from 'react'
+import { useStore } from 'zustand'
+import { useFeatures } from '@/features/useFeatures'
+import type { OutlineDocument } from './OutlineDocument'
+
+type OpenDocumentResult = {
+  document: OutlineDocument | undefined
+  hasFailed: boolean
+}
+
+/** Keeps the rows of `outlineId` in memory while the component is mounted. */
+export function useOpenDocument(outlineId: string): OpenDocumentResult {
+  const { library } = useFeatures()
+  const [failedOutlineId, setFailedOutlineId] = useState<string | null>(null)
+  const document = useStore(
+    library.store,
+    (state) => state.documents[outlineId]
+  )
+
+  useEffect(() => {
+    library.openDocument(outlineId).catch(() => setFailedOutlineId(outlineId))
+    return () => library.closeDocument(outlineId)
+  }, [library, outlineId])
+
+  return { document, hasFailed: failedOutlineId === outlineId }
+}
