@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios'
 import type { AudioSession } from './AudioSession'
 import type { Billing } from './Billing'
+import type { CloudFolder } from './CloudFolder'
 import type { Database } from './Database'
 import type { Device } from './Device'
 import type { FileTransfer } from './FileTransfer'
@@ -15,6 +16,7 @@ export type Services = {
   apiClient: AxiosInstance
   audioSession: AudioSession
   billing: Billing
+  cloudFolder: CloudFolder
   database: Database
   device: Device
   fileTransfer: FileTransfer

@@ -1,0 +1,26 @@
+import type { Features } from '@/features/createFeatures'
+import { watchCloudChanges } from './watchCloudChanges'
+
+/** Syncs now, on a change, on coming back online and when a slot frees up. */
+export function startAutomaticSync({
+  dropbox,
+  library,
+  services,
+  subscription,
+}: Features): void {
+  let hadFreeSlot = library.canAddOutline()
+
+  function syncIfSlotFreed(): void {
+    const hasFreeSlot = library.canAddOutline()
+    if (hasFreeSlot && !hadFreeSlot) void dropbox.syncFolder()
+    hadFreeSlot = hasFreeSlot
+  }
+
+  void dropbox.syncFolder()
+  watchCloudChanges(dropbox, services)
+  library.store.subscribe(syncIfSlotFreed)
+  subscription.store.subscribe(syncIfSlotFreed)
+  services.networkMonitor.subscribe((isOnline) => {
+    if (isOnline) void dropbox.syncFolder()
+  })
+}
