@@ -1,0 +1,92 @@
+import type { FlashListRef, ViewToken } from '@shopify/flash-list'
+import { type RefObject, useCallback, useEffect, useRef, useState } from 'react'
+import { useReducedMotion } from 'react-native-reanimated'
+import type { Row } from '@/features/outlines/Row'
+import { findVisibleIndex } from '@/features/outlines/visibleRows'
+import type { RowFocus } from '@/navigation/types'
+
+const TARGET_VIEW_POSITION = 0.25
+const MAX_ANIMATED_ROW_COUNT = 40
+
+/** What the list keeps in view: playback, a focused row, or nothing. */
+type ScrollMode = 'following' | 'focused' | 'manual'
+
+type RowScrolling = {
+  mode: ScrollMode
+  /** The index in `visibleRows` of the row to keep in view. */
+  targetIndex: number | undefined
+  startFollowing: () => void
+  stopFollowing: () => void
+  handleLoad: () => void
+  handleViewabilityChange: (info: { changed: ViewToken<Row>[] }) => void
+}
+
+function getModeForFocus(focus: RowFocus | undefined): ScrollMode {
+  return focus && !focus.shouldFollowPlayback ? 'focused' : 'following'
+}
+
+export function useRowScrolling(
+  listRef: RefObject<FlashListRef<Row> | null>,
+  visibleRows: Row[],
+  currentRowIndex: number | undefined,
+  focus: RowFocus | undefined
+): RowScrolling {
+  const isMotionReduced = useReducedMotion()
+  const [isLoaded, setIsLoaded] = useState(false)
+  const activeScrollCountRef = useRef(0)
+  // The user's choice of mode holds until the next focus arrives.
+  const [choice, setChoice] = useState({ focus, mode: getModeForFocus(focus) })
+  const mode = choice.focus === focus ? choice.mode : getModeForFocus(focus)
+
+  const targetRowIndex = {
+    following: currentRowIndex,
+    focused: focus?.rowIndex,
+    manual: undefined,
+  }[mode]
+  const targetIndex =
+    targetRowIndex === undefined
+      ? undefined
+      : findVisibleIndex(visibleRows, targetRowIndex)
+
+  useEffect(() => {
+    const list = listRef.current
+    if (!list || !isLoaded || targetIndex === undefined) return
+    const { startIndex, endIndex } = list.computeVisibleIndices()
+    if (startIndex < targetIndex && targetIndex < endIndex) return
+
+    const isNearby = Math.abs(targetIndex - startIndex) < MAX_ANIMATED_ROW_COUNT
+    activeScrollCountRef.current += 1
+    void list
+      .scrollToIndex({
+        index: targetIndex,
+        viewPosition: TARGET_VIEW_POSITION,
+        animated: isNearby && !isMotionReduced,
+      })
+      .finally(() => {
+        activeScrollCountRef.current -= 1
+      })
+  }, [isLoaded, isMotionReduced, listRef, targetIndex])
+
+  const startFollowing = useCallback(
+    () => setChoice({ focus, mode: 'following' }),
+    [focus]
+  )
+  const stopFollowing = (): void => setChoice({ focus, mode: 'manual' })
+
+  // A screen reader or a tap on the status bar scrolls without a drag.
+  function handleViewabilityChange(info: { changed: ViewToken<Row>[] }): void {
+    const hasTargetLeft = info.changed.some(
+      ({ index, isViewable }) => index === targetIndex && !isViewable
+    )
+    if (hasTargetLeft && activeScrollCountRef.current === 0) stopFollowing()
+  }
+
+  return {
+    mode,
+    targetIndex,
+    startFollowing,
+    stopFollowing,
+    handleLoad: () => setIsLoaded(true),
+    handleViewabilityChange,
+  }
+}
