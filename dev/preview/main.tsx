@@ -1,0 +1,11 @@
+import { createRoot } from 'react-dom/client'
+import App from '@/App'
+import { createPreviewServices } from './services/createPreviewServices'
+import { SimulationPanel } from './SimulationPanel'
+
+const services = await createPreviewServices()
+
+createRoot(document.getElementById('app')!).render(<App services={services} />)
+createRoot(document.getElementById('panel')!).render(
+  <SimulationPanel services={services} />
+)
