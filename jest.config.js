@@ -21,6 +21,7 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
     '@shopify/flash-list/jestSetup.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/test/setupTests.ts'],
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
   ],
