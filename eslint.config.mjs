@@ -68,6 +68,8 @@ export default defineConfig(
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
+      // It asks for the injected services in query keys; they never change.
+      '@tanstack/query/exhaustive-deps': 'off',
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-floating-promises': 'error',

@@ -1,4 +1,4 @@
-import { fileURLToPath } from 'node:url'
+import { join } from 'node:path'
 import { transformAsync } from '@babel/core'
 import { defineConfig, type Plugin } from 'vite'
 
@@ -35,12 +35,8 @@ const workletsPlugin = {
   },
 } satisfies Plugin
 
-function resolvePath(relativePath: string): string {
-  return fileURLToPath(new URL(relativePath, import.meta.url))
-}
-
 export default defineConfig(({ mode }) => ({
-  root: resolvePath('.'),
+  root: import.meta.dirname,
   clearScreen: false,
   plugins: [workletsPlugin],
   define: {
@@ -51,7 +47,7 @@ export default defineConfig(({ mode }) => ({
   resolve: {
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
-      { find: /^@\//, replacement: resolvePath('../../src/') },
+      { find: /^@\//, replacement: join(import.meta.dirname, '../../src/') },
     ],
     extensions,
   },
@@ -65,7 +61,7 @@ export default defineConfig(({ mode }) => ({
   },
   worker: { format: 'es' },
   build: {
-    outDir: resolvePath('../../output/preview'),
+    outDir: join(import.meta.dirname, '../../output/preview'),
     emptyOutDir: true,
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
