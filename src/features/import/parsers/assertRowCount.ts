@@ -4,6 +4,8 @@ import { OutlineParseError } from '../OutlineParseError'
 // Allows for wrapped lines and table cells, which are joined into one row.
 const MAX_FRAGMENTS_PER_ROW = 6
 
+export const NON_BLANK_LINE_PATTERN = /\S.*/g
+
 export function assertRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) throw new OutlineParseError('tooManyRows')
 }

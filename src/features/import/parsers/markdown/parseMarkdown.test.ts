@@ -49,6 +49,16 @@ describe('structure', () => {
       ['Duty', '  Owed'],
     ],
     [
+      'treats a bold line as a heading',
+      '# Torts\n\n**Duty**\n\n- Owed',
+      ['Torts', '  Duty', '    Owed'],
+    ],
+    [
+      'splits at bold captions',
+      '**Facts:** P fell\n**Holding**: liable',
+      ['Facts: P fell', 'Holding: liable'],
+    ],
+    [
       'keeps a typed label after a bullet',
       '- (2) Lost wages',
       ['(2) Lost wages'],

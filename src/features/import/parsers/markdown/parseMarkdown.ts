@@ -1,6 +1,9 @@
 import MarkdownIt, { type Env, type Token } from 'markdown-it'
 
-import { assertEstimatedRowCount } from '../assertRowCount'
+import {
+  assertEstimatedRowCount,
+  NON_BLANK_LINE_PATTERN,
+} from '../assertRowCount'
 import { BOLD_HEADING_RANK, isSentence } from '../boldHeadings'
 import { cleanText } from '../cleanText'
 import { joinTableCells } from '../joinTableCells'
@@ -16,7 +19,6 @@ import { readInlineText } from './readInlineText'
 import { removeMetadata } from './removeMetadata'
 import { splitParagraph } from './splitParagraph'
 
-const NON_BLANK_LINE_PATTERN = /\S.*/g
 const BOLD_LINE_PATTERN = /^\*\*[^*\n]+\*\*:?$/
 // markdown-it drops deeper content, and each list level nests two tokens.
 const MAX_TOKEN_NESTING = 250

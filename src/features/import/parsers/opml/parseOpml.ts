@@ -1,7 +1,11 @@
 import { XMLParser } from 'fast-xml-parser'
 
 import { OutlineParseError } from '../../OutlineParseError'
-import { assertEstimatedRowCount, assertRowCount } from '../assertRowCount'
+import {
+  assertEstimatedRowCount,
+  assertRowCount,
+  NON_BLANK_LINE_PATTERN,
+} from '../assertRowCount'
 import type { ParsedRow } from '../ParsedOutline'
 import { isBlankLine, removeBullet } from '../text/bullets'
 import {
@@ -32,6 +36,7 @@ function parseXml(xml: string): XmlNode[] {
 function readNoteLines(outline: XmlNode): string[] {
   const note = getAttribute(outline, '_note')
   if (!note) return []
+  assertEstimatedRowCount(note, NON_BLANK_LINE_PATTERN)
   return note
     .split(/[\r\n\u2028]+|<br ?\/?>/)
     .map(removeFormatting)
