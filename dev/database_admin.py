@@ -7,6 +7,7 @@ from contextlib import contextmanager
 from pathlib import Path
 
 import psycopg
+from alembic import command
 from alembic.config import Config
 from psycopg.sql import SQL, Identifier
 from sqlalchemy import make_url
@@ -39,12 +40,13 @@ def create_database_if_missing(database_url: str) -> None:
 
 @contextmanager
 def create_temporary_database() -> Iterator[str]:
-    """Yield the URL of a new, empty database on the server in `DATABASE_URL`."""
+    """Yield the URL of a new, migrated database on the server in `DATABASE_URL`."""
     name = f"obiter_temporary_{secrets.token_hex(6)}"
     server_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
     database_url = replace_database_name(server_url, name)
     create_database_if_missing(database_url)
     try:
+        command.upgrade(create_alembic_config(database_url), "head")
         yield database_url
     finally:
         with connect_to_server(database_url) as connection:

@@ -9,7 +9,7 @@ from obiter.settings import DatabaseSettings
 
 
 def is_managed_name(name: str | None, object_type: str, _: object) -> bool:
-    """Exclude the tables that Celery's PostgreSQL broker creates for itself."""
+    """Exclude the tables of Celery's PostgreSQL broker, which have no model here."""
     return not (object_type == "table" and str(name).startswith("kombu_"))
 
 

@@ -36,7 +36,7 @@ async def revoke_expired_links(settings: Settings, database: Database) -> None:
 
 
 async def delete_expired_records(settings: Settings) -> None:
-    """Delete expired authorizations, links and rate limit windows; end lost uploads."""
+    """Delete expired authorizations, links and rate limits; fail stale uploads."""
     async with open_database(settings) as database:
         if settings.dropbox:
             await revoke_expired_links(settings, database)

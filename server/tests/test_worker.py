@@ -87,6 +87,14 @@ def test_mail_gives_the_reason_for_a_failure(client, inbox):
     assert "Reason: The file cannot be processed as MP4" in body
 
 
+def test_mail_holds_the_title_as_plain_text(client, inbox):
+    upload_tutorial(client, title="π v. Δ <b> {{ 1 }}")
+
+    body = inbox.wait_for_mail().get_body(["plain"]).get_content()
+
+    assert body.splitlines()[0] == "Title: π v. Δ <b> {{ 1 }}"
+
+
 def test_jobs_run_after_database_connections_are_dropped(client, connection, inbox):
     upload_tutorial(client, id="t1")
     inbox.wait_for_mail()

@@ -13,7 +13,7 @@ from obiter.errors import ApiError, ErrorCode
 
 
 def classify_download_error(error: RejectedRequestError) -> ErrorCode:
-    """Tell the failure of one file from a failure of Dropbox."""
+    """Distinguish the failure of one file from a failure of Dropbox."""
     if error.details.path_tag == "not_found":
         return ErrorCode.FILE_NOT_FOUND
     if error.status_code in {HTTPStatus.BAD_REQUEST, HTTPStatus.CONFLICT}:

@@ -27,7 +27,7 @@ logger = logging.getLogger(__name__)
 
 
 class TransientDropboxError(ApiError):
-    """A 429, a 5xx or a network failure, which a later attempt may not meet."""
+    """A retryable failure: a 429, a 5xx or a network error."""
 
 
 class RejectedRequestError(ApiError):

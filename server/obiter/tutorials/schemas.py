@@ -31,7 +31,7 @@ class TutorialResponse(ApiModel):
 
 
 class TutorialMetadata(ApiModel):
-    """What the operator states about a tutorial."""
+    """The fields of a tutorial that the operator supplies."""
 
     id: str = Field(pattern=TUTORIAL_ID_PATTERN)
     title: SingleLineTitle

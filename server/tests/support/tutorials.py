@@ -39,10 +39,10 @@ def create_silence(duration_sec):
     return frame
 
 
-def upload_tutorial(client, video=None, headers=OPERATOR_HEADERS, **fields):
+def upload_tutorial(client, video=None, **fields):
     return client.post(
         "/operator/uploads",
-        headers=headers,
+        headers=OPERATOR_HEADERS,
         data={"id": "t1", "title": "Getting started", "order": 1} | fields,
         files={"video": ("video.mp4", encode_video() if video is None else video)},
     )
