@@ -1,5 +1,5 @@
-import { XMLParser } from 'fast-xml-parser'
 import { existsSync, readdirSync, readFileSync } from 'node:fs'
+import { XMLParser } from 'fast-xml-parser'
 import { name as appName } from '../../app.json'
 
 const MAIN_DIRECTORY = 'android/app/src/main'

@@ -10,9 +10,9 @@ import { installNitroSqlite } from './doubles/installNitroSqlite'
 import { installStoreKit } from './doubles/installStoreKit'
 import { installTextToSpeech } from './doubles/installTextToSpeech'
 import {
+  type PlatformName,
   registerNativeModule,
   resetNativeRuntime,
-  type PlatformName,
 } from './nativeRuntime'
 
 /**

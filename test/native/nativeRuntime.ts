@@ -27,11 +27,6 @@ export function createNativeError(code: string) {
   return Object.assign(new Error(`Native error ${code}`), { code })
 }
 
-/** Runs all pending promise callbacks. It needs no JS timer. */
-export function flushPromises() {
-  return new Promise((resolve) => setImmediate(resolve))
-}
-
 /** Starts an empty module registry in which React Native runs as `platformName`. */
 export function resetNativeRuntime(platformName: PlatformName) {
   jest.resetModules()

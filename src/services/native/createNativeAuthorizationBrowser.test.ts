@@ -1,10 +1,10 @@
 import type { AuthorizationBrowser } from '@/services/AuthorizationBrowser'
 import { installNativeModules } from '../../../test/native/installNativeModules'
 import {
-  flushPromises,
   PLATFORM_NAMES,
   type PlatformName,
 } from '../../../test/native/nativeRuntime'
+import { flushPromises } from '../../../test/support/flushPromises'
 
 const AUTHORIZATION_URL = 'https://api.example.com/authorize'
 const REDIRECT_URL = 'obiter://dropbox?code=1'

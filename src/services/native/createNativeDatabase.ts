@@ -1,7 +1,7 @@
 import {
-  open,
   type BatchQueryCommand,
   type NitroSQLiteConnection,
+  open,
 } from 'react-native-nitro-sqlite'
 import type { Database, SqlStatement } from '@/services/Database'
 

@@ -1,10 +1,10 @@
 import type { NetworkMonitor } from '@/services/NetworkMonitor'
 import { installNativeModules } from '../../../test/native/installNativeModules'
 import {
-  flushPromises,
   PLATFORM_NAMES,
   type PlatformName,
 } from '../../../test/native/nativeRuntime'
+import { flushPromises } from '../../../test/support/flushPromises'
 
 async function createFixture(platformName: PlatformName) {
   const { netInfo } = await installNativeModules(platformName)

@@ -1,8 +1,8 @@
+import { flushPromises } from '../../support/flushPromises'
 import {
   createNativeError,
-  flushPromises,
-  registerNativeModule,
   type PlatformName,
+  registerNativeModule,
 } from '../nativeRuntime'
 import { createAudioContextHost } from './createAudioContextHost'
 import { createAudioEventRegistry } from './createAudioEventRegistry'

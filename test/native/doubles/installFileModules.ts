@@ -1,8 +1,8 @@
 import {
   createNativeError,
   EVENT_EMITTER_METHODS,
-  registerNativeModule,
   type PlatformName,
+  registerNativeModule,
 } from '../nativeRuntime'
 
 const DIRECTORIES_BY_PLATFORM = {

@@ -1,8 +1,5 @@
-import {
-  flushPromises,
-  registerNativeModule,
-  type PlatformName,
-} from '../nativeRuntime'
+import { flushPromises } from '../../support/flushPromises'
+import { type PlatformName, registerNativeModule } from '../nativeRuntime'
 import type { installAppState } from './installAppState'
 import type { installLinking } from './installLinking'
 

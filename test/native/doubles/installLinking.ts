@@ -1,8 +1,8 @@
 import {
   emitNativeEvent,
   EVENT_EMITTER_METHODS,
-  registerNativeModule,
   type PlatformName,
+  registerNativeModule,
 } from '../nativeRuntime'
 
 export function installLinking(platformName: PlatformName) {

@@ -2,8 +2,8 @@ import {
   createNativeError,
   emitNativeEvent,
   EVENT_EMITTER_METHODS,
-  registerNativeModule,
   type PlatformName,
+  registerNativeModule,
 } from '../nativeRuntime'
 
 const ANDROID_MAX_TEXT_LENGTH = 4000

@@ -1,10 +1,10 @@
 import type { AudioSession, AudioSessionEvent } from '@/services/AudioSession'
 import { installNativeModules } from '../../../../test/native/installNativeModules'
 import {
-  flushPromises,
   PLATFORM_NAMES,
   type PlatformName,
 } from '../../../../test/native/nativeRuntime'
+import { flushPromises } from '../../../../test/support/flushPromises'
 
 const NOW_PLAYING = { title: 'Negligence', subtitle: 'Torts', isPlaying: true }
 

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native'
 import {
-  PlaybackNotificationManager,
   type PlaybackControlName,
+  PlaybackNotificationManager,
 } from 'react-native-audio-api'
 import type { NowPlayingInfo } from '@/services/AudioSession'
 

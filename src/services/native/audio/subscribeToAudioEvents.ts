@@ -1,7 +1,7 @@
 import {
   AudioManager,
-  PlaybackNotificationManager,
   type PlaybackNotificationEventName,
+  PlaybackNotificationManager,
 } from 'react-native-audio-api'
 import type { AudioSessionEvent, RemoteCommand } from '@/services/AudioSession'
 import type { Unsubscribe } from '@/utils/Unsubscribe'

@@ -1,4 +1,4 @@
-import { ConstantSourceNode, type AudioContext } from 'react-native-audio-api'
+import { type AudioContext, ConstantSourceNode } from 'react-native-audio-api'
 
 // Garbage collection of a source node unregisters its onEnded callback.
 const pendingSources = new Set<ConstantSourceNode>()

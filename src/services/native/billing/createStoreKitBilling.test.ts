@@ -1,10 +1,8 @@
 import type { Billing } from '@/services/Billing'
 import { buildTransaction } from '../../../../test/native/doubles/installStoreKit'
 import { installNativeModules } from '../../../../test/native/installNativeModules'
-import {
-  createNativeError,
-  flushPromises,
-} from '../../../../test/native/nativeRuntime'
+import { createNativeError } from '../../../../test/native/nativeRuntime'
+import { flushPromises } from '../../../../test/support/flushPromises'
 
 const PRODUCT_ID = 'app.obiter.unlimited.yearly'
 

@@ -1,9 +1,9 @@
 import { NativeModules } from 'react-native'
 import {
-  BillingError,
-  PLANS,
   type Billing,
+  BillingError,
   type Entitlement,
+  PLANS,
   type Product,
   type PurchaseResult,
 } from '@/services/Billing'

@@ -1,7 +1,7 @@
 import {
+  type Billing,
   BillingError,
   FREE_ENTITLEMENT,
-  type Billing,
 } from '@/services/Billing'
 
 async function rejectAsUnavailable(): Promise<never> {

@@ -1,8 +1,8 @@
 import {
-  FREE_ENTITLEMENT,
-  PLANS,
   type Entitlement,
+  FREE_ENTITLEMENT,
   type PaidTier,
+  PLANS,
 } from '@/services/Billing'
 import type { StoreKitTransaction } from './StoreKitModule'
 

@@ -5,10 +5,10 @@ import {
 } from '../../../../test/native/addSharedFile'
 import { installNativeModules } from '../../../../test/native/installNativeModules'
 import {
-  flushPromises,
   PLATFORM_NAMES,
   type PlatformName,
 } from '../../../../test/native/nativeRuntime'
+import { flushPromises } from '../../../../test/support/flushPromises'
 
 const OUTGOING_FILE = {
   fileName: 'Obiter backup #1.json',

@@ -1,10 +1,10 @@
+import type { SpeechEngine, Utterance } from '@/services/SpeechEngine'
 import { installNativeModules } from '../../../../test/native/installNativeModules'
 import {
-  flushPromises,
   PLATFORM_NAMES,
   type PlatformName,
 } from '../../../../test/native/nativeRuntime'
-import type { SpeechEngine, Utterance } from '@/services/SpeechEngine'
+import { flushPromises } from '../../../../test/support/flushPromises'
 
 async function createFixture(platformName: PlatformName) {
   const { textToSpeech } = await installNativeModules(platformName)

@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex'
 import { Platform } from 'react-native'
 import {
-  SpeechError,
   type SpeechEngine,
+  SpeechError,
   type Utterance,
 } from '@/services/SpeechEngine'
 import type { TextRange } from '@/utils/TextRange'
@@ -13,8 +13,8 @@ import { escapeSpeechMarkup } from './escapeSpeechMarkup'
 import { getInstalledVoices } from './getInstalledVoices'
 import { getIosSpeakOptions } from './getIosSpeakOptions'
 import {
-  tts,
   type SpeakOptions,
+  tts,
   type TtsEvent,
   type TtsProgressEvent,
 } from './tts'

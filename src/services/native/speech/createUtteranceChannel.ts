@@ -1,5 +1,5 @@
 import { subscribeToTtsEvents } from './subscribeToTtsEvents'
-import { tts, type SpeakOptions, type TtsEvent, type UtteranceId } from './tts'
+import { type SpeakOptions, tts, type TtsEvent, type UtteranceId } from './tts'
 
 type TtsEventListener = (event: TtsEvent) => void
 
