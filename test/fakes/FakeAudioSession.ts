@@ -21,6 +21,10 @@ export class FakeAudioSession
   private clockMs = 0
   private readonly pendingDelays = new Set<PendingDelay>()
 
+  get pendingDelayCount(): number {
+    return this.pendingDelays.size
+  }
+
   async activateSession(): Promise<void> {
     if (this.isFocusRefused) throw new Error('Audio focus was refused')
     this.activationCount += 1

@@ -1,10 +1,13 @@
 import type { Settings } from '@/features/settings/settings'
+import type { AudioSessionEvent, RemoteCommand } from '@/services/AudioSession'
 import { createFakeServices } from '../fakes/createFakeServices'
 import { flushPromises } from './flushPromises'
-import { getRowByText, TORTS_LINES } from './outlines'
+import { createRevision, getRowByText, TORTS_LINES } from './outlines'
 import { startFeatures } from './startFeatures'
 
 type PlaybackFixtureOptions = { lines?: string[] } & Partial<Settings>
+
+export type PlaybackFixture = Awaited<ReturnType<typeof createPlaybackFixture>>
 
 /** Opens one outline with no screen mounted. JS timers never advance. */
 export async function createPlaybackFixture({
@@ -20,6 +23,7 @@ export async function createPlaybackFixture({
   await features.settings.updateState(settings)
 
   const getDocument = () => library.findOpenDocument(outlineId)!
+  const getNotice = () => features.notices.store.getState().notice
 
   async function runAction(action: () => unknown) {
     await action()
@@ -27,7 +31,7 @@ export async function createPlaybackFixture({
   }
 
   function runRowAction(
-    actionName: 'playRow' | 'loopSection' | 'toggleExclusion',
+    actionName: 'playRow' | 'jumpToRow' | 'loopSection' | 'toggleExclusion',
     text: string
   ) {
     return runAction(() =>
@@ -45,11 +49,21 @@ export async function createPlaybackFixture({
     runAction,
     getStatus: () => features.controller.store.getState().status,
     getCurrentText: () => features.controller.findCursor()?.row.text,
-    getNotice: () => features.notices.store.getState().notice,
+    getNotice,
+    pressNoticeAction: () => runAction(getNotice()!.action!.onPress),
+    jumpToRow: (text: string) => runRowAction('jumpToRow', text),
     playRow: (text: string) => runRowAction('playRow', text),
     loopSection: (text: string) => runRowAction('loopSection', text),
     toggleExclusion: (text: string) => runRowAction('toggleExclusion', text),
     finishUtterance: () => runAction(() => speechEngine.finishUtterance()),
+    emitAudioEvent: (event: AudioSessionEvent) =>
+      runAction(() => audioSession.emitEvent(event)),
+    sendRemoteCommand: (command: RemoteCommand) =>
+      runAction(() => audioSession.sendRemoteCommand(command)),
+    applyRevision: (revisedLines: string[]) =>
+      runAction(() =>
+        library.applyRevision(outlineId, createRevision(revisedLines))
+      ),
 
     /** Finishes `utteranceCount` utterances and the pause after each. */
     async playUtterances(utteranceCount: number) {

@@ -52,6 +52,11 @@ export function getRowByText({ rows }: OutlineDocument, text: string): Row {
   return row
 }
 
+/** Returns the text of each row whose own flag is set. */
+export function getExcludedTexts({ rows }: OutlineDocument): string[] {
+  return rows.filter(({ isExcluded }) => isExcluded).map(({ text }) => text)
+}
+
 export function createTestDocument(
   lines: string[],
   options: { excludedTexts?: string[]; loopText?: string } = {}

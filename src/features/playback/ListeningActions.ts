@@ -106,26 +106,32 @@ export class ListeningActions {
   private excludeRow(document: OutlineDocument, row: Row): void {
     const { outline, playableIndex } = document
     const loop = getLoopSection(document)
-    const cursor = this.controller.findCursor()
     const endsLoop = loop !== null && containsRow(row, loop)
-    const movesPlayback =
-      cursor?.outlineId === outline.id && containsRow(row, cursor.row)
+    const returnRow = this.findCurrentRowWithin(outline.id, row)
     const { rowCount } = playableIndex.getTotals(row.index, row.endIndex)
 
     const undoExclusion: DocumentEdit = (current) => {
       const included = setRowsExcluded(current, [row], false)
       return endsLoop ? setLoopSection(included, loop) : included
     }
-    this.applyEdit(outline.id, (current) =>
-      setRowsExcluded(current, [row], true)
-    )
-    this.showUndoNotice(t('listening.excluded', { count: rowCount }), () =>
-      this.applyEdit(
-        outline.id,
-        undoExclusion,
-        movesPlayback ? cursor.row : null
+    this.library
+      .editDocument(outline.id, (current) =>
+        setRowsExcluded(current, [row], true)
       )
+      .catch(() => {
+        // Playback has already moved past the rows that the rollback restores.
+        this.returnToRow(returnRow)
+        this.notices.showSaveFailure()
+      })
+    this.showUndoNotice(t('listening.excluded', { count: rowCount }), () =>
+      this.applyEdit(outline.id, undoExclusion, returnRow)
     )
+  }
+
+  private findCurrentRowWithin(outlineId: string, section: Row): Row | null {
+    const { status, position } = this.controller.store.getState()
+    if (status === 'finished' || position?.outlineId !== outlineId) return null
+    return containsRow(section, position.row) ? position.row : null
   }
 
   /** Names what keeps `row` from playing and offers to include it. */
@@ -165,14 +171,15 @@ export class ListeningActions {
     edit: DocumentEdit,
     returnRow: Row | null = null
   ): void {
-    this.library.editDocument(outlineId, edit).then(() => {
-      if (returnRow) this.returnToRow(returnRow)
-    }, this.notices.showSaveFailure)
+    this.library
+      .editDocument(outlineId, edit)
+      .then(() => this.returnToRow(returnRow), this.notices.showSaveFailure)
   }
 
-  private returnToRow(previousRow: Row): void {
+  private returnToRow(previousRow: Row | null): void {
     const document = this.controller.findCursor()?.document
-    const row = document && findSameRow(document.rows, previousRow)
+    if (!document || !previousRow) return
+    const row = findSameRow(document.rows, previousRow)
     if (row && document.playableIndex.isPlayable(row.index)) {
       this.controller.moveToRow(row)
     }

@@ -52,10 +52,11 @@ export class PlaybackController {
 
   /** Moves to `row` of the loaded outline without starting or stopping. */
   moveToRow(row: Row): void {
-    const state = this.store.getState()
-    if (!state.position) return
-    const position = createPosition(state.position.outlineId, row)
-    if (state.status === 'playing') this.startRun(position)
+    const { status, position: previous } = this.store.getState()
+    if (!previous) return
+    const position = createPosition(previous.outlineId, row)
+    if (status === 'playing') this.startRun(position)
+    else if (status === 'interrupted') this.endRun({ status, position })
     else this.endRun({ status: 'paused', position })
   }
 
@@ -113,7 +114,7 @@ export class PlaybackController {
   skipForward(): void {
     const state = this.store.getState()
     if (state.status === 'playing' && state.step?.type === 'pause') {
-      return this.skipPause()
+      return this.startRun({ ...state.position, completedStep: state.step })
     }
     const cursor = this.findCursor()
     const nextRow = cursor && findNextRow(cursor.document, cursor.row)

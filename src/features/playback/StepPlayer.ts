@@ -31,11 +31,17 @@ export class StepPlayer {
       if (signal.aborted) return
       this.store.setState({ wordRange: step.findRowRange(spokenRange) })
     }
+    signal.addEventListener('abort', this.clearWordRange)
     try {
       const utterance = { text: step.text, speed, voiceId, onProgress }
       await this.speechEngine.speakUtterance(utterance, signal)
     } finally {
-      this.store.setState({ wordRange: null })
+      signal.removeEventListener('abort', this.clearWordRange)
+      if (!signal.aborted) this.clearWordRange()
     }
+  }
+
+  private readonly clearWordRange = (): void => {
+    this.store.setState({ wordRange: null })
   }
 }

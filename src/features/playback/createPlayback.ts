@@ -1,3 +1,4 @@
+import { t } from 'i18next'
 import type { AbbreviationTable } from '@/features/abbreviations/AbbreviationTable'
 import type { Expansion } from '@/features/abbreviations/createAbbreviationExpander'
 import type { Notices } from '@/features/notices/createNotices'
@@ -78,7 +79,9 @@ export function createPlayback({
   library.store.subscribe(() => reconcilePosition(controller))
   subscription.store.subscribe(() => reconcilePosition(controller))
   retainLoadedDocument(controller, library)
-  savePositionChanges(controller, library, notices.showSaveFailure)
+  savePositionChanges(controller, library, () =>
+    notices.showNotice(t('listening.positionSaveFailure'))
+  )
   publishNowPlaying(controller, library, audioSession)
   updateSleepTimer(controller, sleepTimer)
   restartRowOnQuizChange(controller, settings.store)

@@ -8,6 +8,18 @@ export function savePositionChanges(
   library: OutlineLibrary,
   onSaveFailure: () => void
 ): void {
+  // A full disk fails every save, and one message covers them all.
+  let hasLastSaveFailed = false
+
+  function handleSuccess(): void {
+    hasLastSaveFailed = false
+  }
+
+  function handleFailure(): void {
+    if (!hasLastSaveFailed) onSaveFailure()
+    hasLastSaveFailed = true
+  }
+
   controller.store.subscribe(({ status, position }, previous) => {
     if (!position) return
     const isSameRow = position.row.id === previous.position?.row.id
@@ -21,6 +33,6 @@ export function savePositionChanges(
       .editDocument(position.outlineId, (document) =>
         setLastRow(document, position.row, progress)
       )
-      .catch(onSaveFailure)
+      .then(handleSuccess, handleFailure)
   })
 }
