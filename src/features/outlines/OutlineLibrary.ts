@@ -75,8 +75,9 @@ export class OutlineLibrary {
 
   /** Keeps the rows in memory until the matching `closeDocument` call. */
   openDocument(outlineId: string): Promise<void> {
+    // Counted at once, so that a close that is still queued keeps the rows.
+    this.addReferences(outlineId, 1)
     return this.mutex.runExclusive(async () => {
-      this.addReferences(outlineId, 1)
       this.setOpenDocument(outlineId, await this.readDocument(outlineId))
     })
   }

@@ -6,7 +6,8 @@ import {
   getLoopSection,
   type OutlineDocument,
 } from './OutlineDocument'
-import { buildRowTree, findSameRow, isSection } from './rowTree'
+import type { Row } from './Row'
+import { buildRowTree, containsRow, findSameRow, isSection } from './rowTree'
 
 export type MergeResult = { document: OutlineDocument; changedRowCount: number }
 
@@ -31,6 +32,26 @@ function findNearestSurvivor(
   return nearestIndex
 }
 
+/** Finds the loop and the position in `rows`, the rows of the new revision. */
+function mergeProgress(
+  previous: OutlineDocument,
+  rows: Row[],
+  previousIndexes: (number | null)[]
+): Pick<OutlineFields, 'lastRowIndex' | 'loopRowIndex'> {
+  const previousLoop = getLoopSection(previous)
+  const loopRow = previousLoop && findSameRow(rows, previousLoop)
+  const loop = loopRow && isSection(loopRow) ? loopRow : null
+  const loopRowIndex = loop?.index ?? null
+  const { lastRowIndex } = previous.outline
+  if (lastRowIndex === null) return { lastRowIndex, loopRowIndex }
+
+  const nearestRow = rows[findNearestSurvivor(previousIndexes, lastRowIndex)]
+  const wasInLoop =
+    previousLoop && containsRow(previousLoop, previous.rows[lastRowIndex])
+  const leavesLoop = wasInLoop && loop && !containsRow(loop, nearestRow)
+  return { lastRowIndex: (leavesLoop ? loop : nearestRow).index, loopRowIndex }
+}
+
 /** Applies `revision`, keeping exclusions, loop, position and settings. */
 export function mergeRevision(
   previous: OutlineDocument,
@@ -47,8 +68,6 @@ export function mergeRevision(
   )
 
   const { outline } = previous
-  const previousLoopRow = getLoopSection(previous)
-  const loopRow = previousLoopRow && findSameRow(rows, previousLoopRow)
   const keepsTitle = outline.hasCustomTitle && !revision.hasCustomTitle
   const fields: OutlineFields = {
     ...outline,
@@ -58,11 +77,7 @@ export function mergeRevision(
     fileName: revision.fileName,
     format: revision.format,
     updatedAt: Date.now(),
-    loopRowIndex: loopRow && isSection(loopRow) ? loopRow.index : null,
-    lastRowIndex:
-      outline.lastRowIndex === null
-        ? null
-        : findNearestSurvivor(previousIndexes, outline.lastRowIndex),
+    ...mergeProgress(previous, rows, previousIndexes),
   }
 
   const unchangedRowCount = previousIndexes.filter(

@@ -25,9 +25,9 @@ type SearchRecord = Pick<SearchResult, 'outlineId' | 'rowIndex' | 'text'> & {
   headingsJson: string
 }
 
+// CROSS JOIN fixes the loop order, so that a page needs no sort of all matches.
 const SELECT_RESULTS_SQL = `
-  SELECT outlineId, rowIndex, text,
-    (SELECT title FROM outlines WHERE id = result.outlineId) AS outlineTitle,
+  SELECT outlineId, rowIndex, text, title AS outlineTitle,
     (
       WITH RECURSIVE ancestors (rowIndex) AS (
         SELECT result.parentIndex
@@ -38,9 +38,9 @@ const SELECT_RESULTS_SQL = `
       SELECT json_group_array(text ORDER BY rowIndex) FROM outlineRows
       WHERE outlineId = result.outlineId AND rowIndex IN ancestors
     ) AS headingsJson
-  FROM outlineRows AS result`
+  FROM outlines CROSS JOIN outlineRows AS result ON outlineId = outlines.id`
 
-/** Returns one page of the rows that contain `query`, in document order. */
+/** Returns one page of the rows that contain `query`, in Library order. */
 export async function searchRows(
   database: Database,
   { query, outlineId, offset }: SearchRequest
@@ -49,7 +49,8 @@ export async function searchRows(
   const records = await database.selectRecords<SearchRecord>({
     sql: `${SELECT_RESULTS_SQL}
       WHERE ${outlineId ? 'outlineId = ? AND' : ''} instr(searchText, ?) > 0
-      ORDER BY outlineId, rowIndex LIMIT ${SEARCH_PAGE_SIZE} OFFSET ?`,
+      ORDER BY outlines.rowid, rowIndex
+      LIMIT ${SEARCH_PAGE_SIZE} OFFSET ?`,
     params: outlineId ? [outlineId, searchText, offset] : [searchText, offset],
   })
 

@@ -1,15 +1,27 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
-import { useServices } from '@/features/useFeatures'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/shallow'
+import type { LibraryState } from '@/features/outlines/libraryState'
+import { useFeatures, useServices } from '@/features/useFeatures'
 import { SEARCH_PAGE_SIZE, type SearchResult, searchRows } from './searchRows'
+
+/** Changes whenever results could name a stale title or row index. */
+function selectRevisionKeys({ outlines }: LibraryState): string[] {
+  return outlines.map(
+    ({ id, updatedAt, title }) => `${id} ${updatedAt} ${title}`
+  )
+}
 
 export function useSearchResults(
   query: string,
   outlineId: string | undefined
 ): UseInfiniteQueryResult<SearchResult[]> {
   const { database } = useServices()
+  const { library } = useFeatures()
+  const revisionKeys = useStore(library.store, useShallow(selectRevisionKeys))
   return useInfiniteQuery({
-    queryKey: ['search', outlineId, query],
+    queryKey: ['search', outlineId, query, revisionKeys],
     queryFn: ({ pageParam }) =>
       searchRows(database, { query, outlineId, offset: pageParam }),
     initialPageParam: 0,

@@ -1,0 +1,18 @@
+import {
+  createTestDocument,
+  getRowByText,
+  TORTS_LINES,
+} from '../../../test/support/outlines'
+import { getBreadcrumb, shortenHeading } from './breadcrumb'
+
+it('lists the ancestors, outermost first', () => {
+  const document = createTestDocument(TORTS_LINES)
+
+  expect(getBreadcrumb(document.rows, getRowByText(document, 'Custom'))).toBe(
+    'Negligence › Breach'
+  )
+})
+
+it('shortens a long heading without splitting a surrogate pair', () => {
+  expect(shortenHeading('📘'.repeat(41))).toBe(`${'📘'.repeat(40)}…`)
+})
