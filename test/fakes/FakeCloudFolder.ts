@@ -23,6 +23,7 @@ export class FakeCloudFolder implements CloudFolder {
   /** Makes every request fail. */
   errorCode: CloudFolderErrorCode | null = null
   hasToken = false
+  listingCount = 0
   private readonly files = new Map<string, StoredFile>()
   private readonly changeLog: CloudEntry[] = []
   private readonly changeSignals = new EventChannel<void>()
@@ -38,6 +39,7 @@ export class FakeCloudFolder implements CloudFolder {
   }
 
   async listChanges(cursor: string | null): Promise<CloudChanges> {
+    this.listingCount += 1
     this.throwConfiguredError()
     const entries =
       cursor === null

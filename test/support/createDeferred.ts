@@ -1,0 +1,8 @@
+/** Returns a promise that a test resolves. Node 20 lacks `withResolvers`. */
+export function createDeferred<Value>() {
+  let resolve!: (value: Value) => void
+  const promise = new Promise<Value>((resolvePromise) => {
+    resolve = resolvePromise
+  })
+  return { promise, resolve }
+}
