@@ -44,7 +44,12 @@ export function createApiCloudFolder({
   ): Promise<ResponseBody> {
     try {
       const fullConfig = { ...config, timeout: DROPBOX_TIMEOUT_MS }
-      return (await apiClient.post(url, body, fullConfig)).data
+      const { data } = await apiClient.post(url, body, fullConfig)
+      // A proxy's page can have status 200; axios passes it on as a string.
+      if (typeof data !== 'object') {
+        throw new TypeError(`The response of ${url} has type ${typeof data}`)
+      }
+      return data
     } catch (error) {
       throw convertToCloudFolderError(error)
     }

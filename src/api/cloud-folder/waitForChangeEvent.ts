@@ -14,7 +14,11 @@ export function waitForChangeEvent(
     if (signal.aborted) return resolve()
 
     const socket = new WebSocket(eventsUrl.replace(/^http/, 'ws'))
-    socket.onopen = () => socket.send(JSON.stringify(firstMessage))
+    socket.onopen = () => {
+      // Android ignores close() on a socket that is still connecting.
+      if (signal.aborted) socket.close()
+      else socket.send(JSON.stringify(firstMessage))
+    }
     socket.onmessage = ({ data }) => {
       if (changeEventSchema.safeParse(parseJson(data)).success) resolve()
     }

@@ -10,6 +10,7 @@ import {
 } from '@/services/CloudFolder'
 import { applyCloudChanges } from './applyCloudChanges'
 import type { DropboxLink, DropboxState } from './dropboxState'
+import { linkOutline } from './getFileStatus'
 import { syncFile } from './syncFile'
 
 type DropboxOperation = 'connecting' | 'syncing' | 'disconnecting'
@@ -115,7 +116,10 @@ export class DropboxSync {
   private async applyChanges(cursor: string | null): Promise<string> {
     const { cloudFolder, library, state } = this
     const changes = await cloudFolder.listChanges(cursor)
-    const files = applyCloudChanges(state.store.getState().files, changes)
+    const knownFiles = state.store
+      .getState()
+      .files.map((file) => linkOutline(library.getOutlines(), file))
+    const files = applyCloudChanges(knownFiles, changes)
     await state.updateState({ files })
 
     for (const [index, file] of files.entries()) {

@@ -1,36 +1,12 @@
-import { hasOutlineExtension } from '@/features/import/parseOutlineFile'
-import type {
-  CloudChanges,
-  CloudEntry,
-  CloudFile,
-} from '@/services/CloudFolder'
+import type { CloudChanges, CloudFile } from '@/services/CloudFolder'
 import { compareText } from '@/utils/compareText'
+import { applyCloudEntries } from './applyCloudEntries'
 import type { TrackedFile } from './dropboxState'
-
-// Word creates "~$name.docx" while a document is open; macOS creates "._name".
-const TEMPORARY_NAME_PATTERN = /^(~\$|\._)/
-
-function isOutlineFile({ name }: CloudFile): boolean {
-  return hasOutlineExtension(name) && !TEMPORARY_NAME_PATTERN.test(name)
-}
-
-function isAtOrBelow(file: CloudFile, pathLower: string): boolean {
-  return (
-    file.pathLower === pathLower || file.pathLower.startsWith(`${pathLower}/`)
-  )
-}
-
-function applyEntry(files: CloudFile[], entry: CloudEntry): CloudFile[] {
-  const otherFiles = files.filter((file) => !isAtOrBelow(file, entry.pathLower))
-  if (entry.type === 'deleted') return otherFiles
-
-  const unmovedFiles = otherFiles.filter(({ id }) => id !== entry.id)
-  return isOutlineFile(entry) ? [...unmovedFiles, entry] : unmovedFiles
-}
 
 function trackFile(file: CloudFile, previous?: TrackedFile): TrackedFile {
   const { id, name, path, pathLower, revision, sizeBytes } = file
-  const isSameRevision = previous?.revision === revision
+  // The extension selects the parser, so a rename can end a parse failure.
+  const isUnchanged = previous?.revision === revision && previous.name === name
   return {
     id,
     name,
@@ -40,8 +16,8 @@ function trackFile(file: CloudFile, previous?: TrackedFile): TrackedFile {
     sizeBytes,
     isRemoved: false,
     outlineId: previous?.outlineId ?? null,
-    changedRowCount: isSameRevision ? previous.changedRowCount : 0,
-    failure: isSameRevision ? previous.failure : null,
+    changedRowCount: isUnchanged ? previous.changedRowCount : 0,
+    failure: isUnchanged ? previous.failure : null,
   }
 }
 
@@ -53,16 +29,18 @@ export function applyCloudChanges(
   const knownFiles = isReset
     ? []
     : trackedFiles.filter((file) => !file.isRemoved)
-  const currentFiles = entries.reduce<CloudFile[]>(applyEntry, knownFiles)
+  const currentFiles = applyCloudEntries(knownFiles, entries)
   const currentIds = new Set(currentFiles.map(({ id }) => id))
   const missingFiles = trackedFiles.filter(({ id }) => !currentIds.has(id))
+  const trackedById = new Map(trackedFiles.map((file) => [file.id, file]))
+  const missingByPath = new Map(
+    missingFiles.map((file) => [file.pathLower, file])
+  )
 
   const continuedFiles = currentFiles.map((file) => {
-    const sameFile = trackedFiles.find(({ id }) => id === file.id)
+    const sameFile = trackedById.get(file.id)
     // Some editors save by replacing the file, which gives it a new id.
-    const replacedFile = missingFiles.find(
-      ({ pathLower }) => pathLower === file.pathLower
-    )
+    const replacedFile = missingByPath.get(file.pathLower)
     return trackFile(
       file,
       sameFile?.outlineId ? sameFile : (replacedFile ?? sameFile)

@@ -11,7 +11,7 @@ import type { OutlineLibrary } from '@/features/outlines/OutlineLibrary'
 import { QuotaExceededError } from '@/features/subscription/quota'
 import { type CloudFolder, CloudFolderError } from '@/services/CloudFolder'
 import type { TrackedFile } from './dropboxState'
-import { findLinkedOutline, getFileStatus } from './getFileStatus'
+import { findLinkedOutline, getFileStatus, linkOutline } from './getFileStatus'
 
 type SyncDependencies = { cloudFolder: CloudFolder; library: OutlineLibrary }
 
@@ -49,11 +49,14 @@ async function importRevision(
   if (file.outlineId === null) {
     return { ...file, outlineId: (await library.addOutline(revision)).id }
   }
-  // The user may have deleted the outline during the download.
-  if (!findLinkedOutline(library.getOutlines(), file)) return file
-
-  const merge = await library.applyRevision(file.outlineId, revision)
-  return { ...file, changedRowCount: merge.changedRowCount }
+  try {
+    const merge = await library.applyRevision(file.outlineId, revision)
+    return { ...file, changedRowCount: merge.changedRowCount }
+  } catch (error) {
+    // The user may have deleted the outline during the download.
+    if (!findLinkedOutline(library.getOutlines(), file)) return file
+    throw error
+  }
 }
 
 /** Records an error that concerns `file` alone, and rethrows any other. */
@@ -75,11 +78,13 @@ async function updateLocation(
   file: TrackedFile
 ): Promise<void> {
   const isCurrent =
+    outline.dropboxFileId === file.id &&
     outline.dropboxPath === file.path &&
     outline.isRemovedInDropbox === file.isRemoved
   if (isCurrent) return
   await library.updateOutline(outline.id, {
     fileName: file.name,
+    dropboxFileId: file.id,
     dropboxPath: file.path,
     isRemovedInDropbox: file.isRemoved,
   })
@@ -91,11 +96,10 @@ export async function syncFile(
   trackedFile: TrackedFile
 ): Promise<TrackedFile> {
   const { library } = dependencies
-  const { outlineId, failure } = trackedFile
+  const { failure } = trackedFile
   const outline = findLinkedOutline(library.getOutlines(), trackedFile)
   const file = {
-    ...trackedFile,
-    outlineId: outline?.id ?? outlineId,
+    ...linkOutline(library.getOutlines(), trackedFile),
     // A download is tried again; a parse error stands until the file changes.
     failure: failure?.code === 'downloadFailed' ? null : failure,
   }
