@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex'
 import uuid from 'react-native-uuid'
 import { createStore } from 'zustand'
 import type { DatabaseRecord } from '@/features/storage/buildUpsertStatement'
@@ -5,7 +6,7 @@ import type { Database, SqlStatement } from '@/services/Database'
 import {
   buildAbbreviationDelete,
   buildEditDelete,
-  buildEditUpsert,
+  buildEditsWrite,
 } from './abbreviationStatements'
 import {
   type Abbreviation,
@@ -35,6 +36,7 @@ function buildState(edits: AbbreviationEdit[]): AbbreviationState {
 /** The built-in pairs together with the user's stored edits. */
 export class AbbreviationTable {
   readonly store = createStore(() => buildState([]))
+  private readonly mutex = new Mutex()
 
   constructor(private readonly database: Database) {}
 
@@ -52,20 +54,29 @@ export class AbbreviationTable {
   /** Changes the pair with this `id`, or adds one when `id` is omitted. */
   savePair({ short, spoken }: AbbreviationPair, id = uuid.v4()): Promise<void> {
     const edit = { id, short, spoken, isDeleted: false }
-    return this.commitEdits([buildEditUpsert(edit)])
+    return this.commitEdits((edits) => buildEditsWrite([edit], edits))
   }
 
   deletePair(abbreviation: Abbreviation): Promise<void> {
-    return this.commitEdits([buildAbbreviationDelete(abbreviation)])
+    return this.commitEdits(() => [buildAbbreviationDelete(abbreviation)])
   }
 
   restoreBuiltInPairs(): Promise<void> {
-    const editIds = this.store.getState().edits.map(({ id }) => id)
-    return this.commitEdits(editIds.filter(isBuiltInId).map(buildEditDelete))
+    return this.commitEdits((edits) =>
+      edits
+        .map(({ id }) => id)
+        .filter(isBuiltInId)
+        .map(buildEditDelete)
+    )
   }
 
-  private async commitEdits(statements: SqlStatement[]): Promise<void> {
-    await this.database.executeTransaction(statements)
-    await this.loadEdits()
+  private commitEdits(
+    buildStatements: (currentEdits: AbbreviationEdit[]) => SqlStatement[]
+  ): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const { edits } = this.store.getState()
+      await this.database.executeTransaction(buildStatements(edits))
+      await this.loadEdits()
+    })
   }
 }

@@ -1,8 +1,13 @@
 import { buildUpsertStatement } from '@/features/storage/buildUpsertStatement'
 import type { SqlStatement } from '@/services/Database'
-import type { Abbreviation, AbbreviationEdit } from './applyAbbreviationEdits'
+import {
+  type Abbreviation,
+  type AbbreviationEdit,
+  getShortKey,
+  isBuiltInId,
+} from './applyAbbreviationEdits'
 
-export function buildEditUpsert(edit: AbbreviationEdit): SqlStatement {
+function buildEditUpsert(edit: AbbreviationEdit): SqlStatement {
   return buildUpsertStatement('abbreviationEdits', edit)
 }
 
@@ -12,10 +17,30 @@ export function buildEditDelete(editId: string): SqlStatement {
 
 /** A deleted built-in pair keeps a record, or it would return. */
 export function buildAbbreviationDelete({
-  isBuiltIn,
-  ...pair
-}: Abbreviation): SqlStatement {
-  return isBuiltIn
-    ? buildEditUpsert({ ...pair, isDeleted: true })
-    : buildEditDelete(pair.id)
+  id,
+  short,
+  spoken,
+}: Abbreviation | AbbreviationEdit): SqlStatement {
+  return isBuiltInId(id)
+    ? buildEditUpsert({ id, short, spoken, isDeleted: true })
+    : buildEditDelete(id)
+}
+
+/** Writes `newEdits` in place of any of `currentEdits` with the same short. */
+export function buildEditsWrite(
+  newEdits: AbbreviationEdit[],
+  currentEdits: AbbreviationEdit[]
+): SqlStatement[] {
+  const newKeys = new Set(
+    newEdits
+      .filter(({ isDeleted }) => !isDeleted)
+      .map(({ short }) => getShortKey(short))
+  )
+  const replacedEdits = currentEdits.filter(
+    ({ short, isDeleted }) => !isDeleted && newKeys.has(getShortKey(short))
+  )
+  return [
+    ...replacedEdits.map(buildAbbreviationDelete),
+    ...newEdits.map(buildEditUpsert),
+  ]
 }

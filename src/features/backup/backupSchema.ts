@@ -14,6 +14,10 @@ export const MAX_BACKUP_SIZE_BYTES = 100 * 1024 * 1024
 
 const indexSchema = z.int().nonnegative()
 
+function hasUniqueIds(items: { id: string }[]): boolean {
+  return new Set(items.map(({ id }) => id)).size === items.length
+}
+
 const rowSchema = z.object({
   id: z.string(),
   text: z.string().min(1),
@@ -33,10 +37,7 @@ const rowListSchema = z
       ),
     'A row level exceeds the previous level by more than 1'
   )
-  .refine(
-    (rows) => new Set(rows.map(({ id }) => id)).size === rows.length,
-    'Row ids are not unique'
-  )
+  .refine(hasUniqueIds, 'Row ids are not unique')
 
 const outlineSchema = z
   .object({
@@ -79,7 +80,9 @@ export const backupSchema = backupHeaderSchema.extend({
   abbreviationEdits: z.array(
     abbreviationPairSchema.extend({ id: z.string(), isDeleted: z.boolean() })
   ),
-  outlines: z.array(outlineSchema),
+  outlines: z
+    .array(outlineSchema)
+    .refine(hasUniqueIds, 'Outline ids are not unique'),
 })
 
 export type Backup = z.infer<typeof backupSchema>

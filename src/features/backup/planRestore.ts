@@ -7,6 +7,18 @@ export type RestoreItem = {
   outline: BackupOutline
 }
 
+/** A Dropbox file that was synced on a new phone has another outline id. */
+function findCurrentOutline(
+  currentOutlines: Outline[],
+  { id, dropboxFileId }: BackupOutline
+): Outline | undefined {
+  const sameOutline = currentOutlines.find((outline) => outline.id === id)
+  if (sameOutline || dropboxFileId === null) return sameOutline
+  return currentOutlines.find(
+    (outline) => outline.dropboxFileId === dropboxFileId
+  )
+}
+
 /**
  * Decides how each outline of a backup arrives. Locks follow the timestamps,
  * so these are set in a way that no playable outline loses its rank.
@@ -16,12 +28,9 @@ export function planRestore(
   currentOutlines: Outline[],
   outlineLimit: number
 ): RestoreItem[] {
-  const currentById = new Map(
-    currentOutlines.map((outline) => [outline.id, outline])
-  )
   const freeSlotCount = Math.max(0, outlineLimit - currentOutlines.length)
   const lockedOutlines = backupOutlines
-    .filter(({ id }) => !currentById.has(id))
+    .filter((outline) => !findCurrentOutline(currentOutlines, outline))
     .sort(compareRecency)
     .slice(freeSlotCount)
   const earliestCreatedAt = Math.min(
@@ -29,12 +38,12 @@ export function planRestore(
   )
 
   return backupOutlines.map((outline) => {
-    const current = currentById.get(outline.id)
+    const current = findCurrentOutline(currentOutlines, outline)
     if (current) {
-      const { createdAt, lastPlayedAt } = current
+      const { id, createdAt, lastPlayedAt } = current
       return {
         status: 'existing',
-        outline: { ...outline, createdAt, lastPlayedAt },
+        outline: { ...outline, id, createdAt, lastPlayedAt },
       }
     }
     if (!lockedOutlines.includes(outline)) return { status: 'new', outline }

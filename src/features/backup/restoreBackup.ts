@@ -1,18 +1,10 @@
-import {
-  buildAbbreviationDelete,
-  buildEditUpsert,
-} from '@/features/abbreviations/abbreviationStatements'
-import {
-  type Abbreviation,
-  getShortKey,
-} from '@/features/abbreviations/applyAbbreviationEdits'
+import { buildEditsWrite } from '@/features/abbreviations/abbreviationStatements'
 import type { Features } from '@/features/createFeatures'
 import {
   buildDocument,
   type OutlineDocument,
 } from '@/features/outlines/OutlineDocument'
 import { buildRowTree } from '@/features/outlines/rowTree'
-import type { SqlStatement } from '@/services/Database'
 import type { Backup, BackupOutline } from './backupSchema'
 import {
   applyPendingSettings,
@@ -32,26 +24,6 @@ function buildRestoredDocument({
   return buildDocument(fields, buildRowTree(rows))
 }
 
-/** Keeps the current abbreviations, except where the backup has their short. */
-function buildSettingsStatements(
-  { abbreviationEdits, settings }: Backup,
-  currentAbbreviations: Abbreviation[]
-): SqlStatement[] {
-  const restoredKeys = new Set(
-    abbreviationEdits
-      .filter(({ isDeleted }) => !isDeleted)
-      .map(({ short }) => getShortKey(short))
-  )
-  const replacedAbbreviations = currentAbbreviations.filter(({ short }) =>
-    restoredKeys.has(getShortKey(short))
-  )
-  return [
-    ...replacedAbbreviations.map(buildAbbreviationDelete),
-    ...abbreviationEdits.map(buildEditUpsert),
-    ...buildPendingSettingsWrite(settings),
-  ]
-}
-
 /** Restores in one transaction. If it rejects, nothing has changed. */
 export async function restoreBackup(
   features: Features,
@@ -60,16 +32,18 @@ export async function restoreBackup(
 ): Promise<void> {
   const { abbreviations, library, notices, services, settings, subscription } =
     features
-  const currentAbbreviations = abbreviations.store.getState().abbreviations
+  const { edits } = abbreviations.store.getState()
+  const settingsStatements = [
+    ...buildEditsWrite(backup.abbreviationEdits, edits),
+    ...buildPendingSettingsWrite(backup.settings),
+  ]
 
   await library.restoreDocuments(
     (outlines) =>
       planRestore(backup.outlines, outlines, subscription.getOutlineLimit())
         .filter(({ status }) => status !== 'existing' || shouldReplaceExisting)
         .map(({ outline }) => buildRestoredDocument(outline)),
-    shouldRestoreSettings
-      ? buildSettingsStatements(backup, currentAbbreviations)
-      : []
+    shouldRestoreSettings ? settingsStatements : []
   )
   await Promise.all([
     abbreviations.loadEdits(),
