@@ -1,13 +1,13 @@
 import { t } from 'i18next'
 import type { Voice } from '@/services/SpeechEngine'
-import { getLanguageCode } from './rankVoices'
+import { findRegionCode, getLanguageCode } from './rankVoices'
 
 export type LabeledVoice = Voice & { label: string; languageLabel: string }
 
 // Hermes has no Intl.DisplayNames, so the names are in the translation files.
 function getLanguageLabel(languageTag: string): string {
   const languageCode = getLanguageCode(languageTag)
-  const regionCode = /-([A-Z]{2})\b/.exec(languageTag)?.[1]
+  const regionCode = findRegionCode(languageTag)
   const language = t(`languages.${languageCode}`, languageCode)
   if (!regionCode) return language
   return `${language} (${t(`regions.${regionCode}`, regionCode)})`

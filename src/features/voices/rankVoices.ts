@@ -5,9 +5,15 @@ export function getLanguageCode(languageTag: string): string {
   return languageTag.split('-')[0]
 }
 
+export function findRegionCode(languageTag: string): string | undefined {
+  return /-([A-Z]{2})\b/.exec(languageTag)?.[1]
+}
+
+// `locale` can have further subtags, as in zh-Hans-CN and en-US-u-hc-h23.
 function getLanguageRank({ language }: Voice, locale: string): number {
-  if (language === locale) return 0
-  if (getLanguageCode(language) === getLanguageCode(locale)) return 1
+  if (getLanguageCode(language) === getLanguageCode(locale)) {
+    return findRegionCode(language) === findRegionCode(locale) ? 0 : 1
+  }
   return getLanguageCode(language) === 'en' ? 2 : 3
 }
 
