@@ -24,6 +24,8 @@ const cacheSchema = z.object({
 export class Subscription {
   readonly store = createStore<Entitlement>(() => FREE_ENTITLEMENT)
   private readonly cache: PersistedState<z.infer<typeof cacheSchema>>
+  /** Increases with each check and each answer, to detect an outdated check. */
+  private version = 0
 
   constructor(
     private readonly billing: Billing,
@@ -48,13 +50,14 @@ export class Subscription {
   }
 
   async refreshEntitlement(): Promise<void> {
-    const previous = this.store.getState()
+    this.version += 1
+    const checkedVersion = this.version
     const current = await this.billing.getCurrentEntitlement().catch(() => null)
-    // A purchase that completed during the check is the newer answer.
-    if (this.store.getState() !== previous) return
+    // A purchase or a later check has the newer answer.
+    if (this.version !== checkedVersion) return
 
     if (current) await this.acceptEntitlement(current)
-    else this.keepWithinGracePeriod(previous)
+    else this.keepWithinGracePeriod(this.store.getState())
   }
 
   async purchaseProduct(productId: string): Promise<PurchaseResult> {
@@ -77,6 +80,7 @@ export class Subscription {
   }
 
   private async acceptEntitlement(entitlement: Entitlement): Promise<void> {
+    this.version += 1
     this.store.setState(entitlement, true)
     // A purchase stays in force even when it cannot be cached.
     await this.cache
