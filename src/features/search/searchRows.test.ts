@@ -77,6 +77,7 @@ it.each([
   ["p's", 'P’s burden'],
   ['2-207', '§ 2–207'],
   ['Δ', '∆ must answer'],
+  ['pena', 'Adarand v. Peña'],
   ['PEÑA', 'Adarand v. Peña'],
 ])('finds %s in "%s"', async (query, text) => {
   await addOutline(['Duty', text])
