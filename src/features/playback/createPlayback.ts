@@ -12,7 +12,7 @@ import type { Services } from '@/services/Services'
 import { PlaybackController } from './PlaybackController'
 import { SleepTimer } from './SleepTimer'
 import { StepPlayer } from './StepPlayer'
-import { buildRowSteps } from './steps/buildRowSteps'
+import { createRowStepCache } from './steps/createRowStepCache'
 import { publishNowPlaying } from './subscribers/publishNowPlaying'
 import { reconcilePosition } from './subscribers/reconcilePosition'
 import { restartRowOnQuizChange } from './subscribers/restartRowOnQuizChange'
@@ -51,6 +51,7 @@ export function createPlayback({
   voices,
 }: PlaybackOptions): Playback {
   const getSettings = settings.store.getState
+  const getCachedRowSteps = createRowStepCache()
   const sleepTimer = new SleepTimer(audioSession)
   const stepPlayer = new StepPlayer(speechEngine, audioSession, () =>
     voices.resolveVoiceId(getSettings().voiceId)
@@ -65,7 +66,7 @@ export function createPlayback({
         : library.findOpenDocument(outlineId),
     getPace: (outline) => getEffectivePace(outline, getSettings()),
     getRowSteps: (document, row) =>
-      buildRowSteps(document, row, {
+      getCachedRowSteps(document, row, {
         ...getSettings(),
         expandText: getSettings().expandAbbreviations
           ? abbreviations.store.getState().expandText
