@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { parseEnv } from 'node:util'
-
 import { getLocalUrl } from './ports'
 import { type LauncherConfig, PROJECT_DIRECTORY } from './readConfig'
 

@@ -1,7 +1,6 @@
 import { spawnSync } from 'node:child_process'
 import { mkdirSync } from 'node:fs'
 import path from 'node:path'
-
 import { buildServerEnvironment } from './buildServerEnvironment'
 import { assertPortsAreFree, getLocalUrl } from './ports'
 import { type LauncherConfig, PROJECT_DIRECTORY } from './readConfig'
@@ -60,7 +59,8 @@ export async function prepareBackend(
       dropboxPort
     ),
     api: buildUvicornCommand('obiter.asgi:app', apiPort),
-    worker: `poetry run celery --quiet --app obiter.worker worker --concurrency 1 --beat --schedule "${schedulePath}"`,
+    // Without exec, the shell exits on a signal and leaves the worker orphaned.
+    worker: `exec poetry run celery --quiet --app obiter.worker worker --concurrency 1 --beat --schedule "${schedulePath}"`,
   }
   return {
     commands: Object.entries(commandsByName).map(([name, command]) => ({

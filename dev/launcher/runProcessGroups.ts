@@ -1,6 +1,5 @@
 import { PassThrough } from 'node:stream'
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently'
-
 import { waitForPorts } from './ports'
 import { PROJECT_DIRECTORY } from './readConfig'
 
@@ -24,8 +23,10 @@ function createOutputStream(): PassThrough {
   const outputStream = new PassThrough()
   outputStream.pipe(process.stdout)
   // Each process gets SIGINT from the terminal and again from concurrently, and
-  // Python answers the second with a traceback.
-  process.once('SIGINT', () => outputStream.unpipe().resume())
+  // Python answers the second with a traceback. After SIGHUP, writes fail.
+  for (const signal of ['SIGINT', 'SIGHUP']) {
+    process.once(signal, () => outputStream.unpipe().resume())
+  }
   return outputStream
 }
 
@@ -39,6 +40,8 @@ export async function runProcessGroups(groups: ProcessGroup[]): Promise<void> {
     {
       cwd: PROJECT_DIRECTORY,
       killOthersOn: ['failure', 'success'],
+      // Celery restarts on the SIGHUP of a closed terminal instead of exiting.
+      killSignal: 'SIGKILL',
       outputStream: createOutputStream(),
       padPrefix: true,
       prefixColors: ['auto'],

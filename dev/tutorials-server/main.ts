@@ -4,7 +4,6 @@
 import { createServer, type ServerResponse } from 'node:http'
 import { parseArgs } from 'node:util'
 import { z } from 'zod'
-
 import type { components } from '@/api/schema'
 
 type Tutorial = components['schemas']['TutorialResponse']
