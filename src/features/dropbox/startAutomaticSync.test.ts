@@ -42,10 +42,22 @@ describe('a new file', () => {
     expect(getTitles(library)).toEqual([])
   })
 
-  it('arrives on a signal after the app returns to the foreground', async () => {
-    const { cloudFolder, library, services } = await addFileAfterSync()
+  it('arrives when the app returns to the foreground', async () => {
+    const { library, services } = await addFileAfterSync()
+    services.device.foregroundEvents.emitEvent(false)
+
+    services.device.foregroundEvents.emitEvent(true)
+    await flushPromises()
+
+    expect(getTitles(library)).toEqual(['Torts'])
+  })
+
+  it('arrives on a signal after the app returned to the foreground', async () => {
+    const { cloudFolder, library, services } = await createDropboxFixture({})
     services.device.foregroundEvents.emitEvent(false)
     services.device.foregroundEvents.emitEvent(true)
+    await flushPromises()
+    cloudFolder.writeFile('/Torts.txt', 'Duty')
 
     cloudFolder.signalChange()
     await flushPromises()
@@ -64,11 +76,12 @@ describe('a new file', () => {
   })
 
   it('arrives after a minute when the change signal is unavailable', async () => {
-    const { cloudFolder, library, services } = await addFileAfterSync()
+    const { cloudFolder, dropbox, library } = await createDropboxFixture({})
     jest
       .spyOn(cloudFolder, 'waitForChange')
       .mockRejectedValue(new CloudFolderError('serverError'))
-    services.device.foregroundEvents.emitEvent(true)
+    await dropbox.syncFolder()
+    cloudFolder.writeFile('/Torts.txt', 'Duty')
 
     await jest.advanceTimersByTimeAsync(60_000)
 

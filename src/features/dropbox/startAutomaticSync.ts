@@ -1,7 +1,10 @@
 import type { Features } from '@/features/createFeatures'
 import { watchCloudChanges } from './watchCloudChanges'
 
-/** Syncs now, on a change, on coming back online and when a slot frees up. */
+/**
+ * Syncs now, on a change, on coming back online or to the foreground, and when
+ * a slot frees up.
+ */
 export function startAutomaticSync({
   dropbox,
   library,
@@ -22,5 +25,9 @@ export function startAutomaticSync({
   subscription.store.subscribe(syncIfSlotFreed)
   services.networkMonitor.subscribe((isOnline) => {
     if (isOnline) void dropbox.syncFolder()
+  })
+  // A request that the system cut off in the background has failed as offline.
+  services.device.subscribeToForeground((isForeground) => {
+    if (isForeground) void dropbox.syncFolder()
   })
 }
