@@ -7,4 +7,8 @@ module.exports = {
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
+  env: {
+    // Jest runs CommonJS, where import() must become require().
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 }

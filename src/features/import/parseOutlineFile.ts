@@ -5,15 +5,11 @@ import {
 } from './importLimits'
 import { OutlineParseError } from './OutlineParseError'
 import { cleanText, truncateText } from './parsers/cleanText'
-import { decodeText } from './parsers/decodeText'
 import { detectContainer } from './parsers/detectContainer'
 import { detectTextFormat } from './parsers/detectTextFormat'
 import { removeExtension } from './parsers/fileExtensions'
-import { parseMarkdown } from './parsers/markdown/parseMarkdown'
-import { parseOpml } from './parsers/opml/parseOpml'
 import type { ParsedOutline } from './parsers/ParsedOutline'
 import { parsePlainText } from './parsers/text/parsePlainText'
-import { parseWord } from './parsers/word/parseWord'
 
 export { hasOutlineExtension } from './parsers/fileExtensions'
 export type {
@@ -35,11 +31,13 @@ type FileContent = Omit<ParsedOutline, 'title'> & { title?: string }
 
 const FALLBACK_TITLE = 'Outline'
 
+// Modules with large dependencies load on first use, not at launch.
 async function readWordFile(
   { bytes }: OutlineFile,
   { onPhase }: ParseOptions
 ): Promise<FileContent> {
   await onPhase?.('parsing')
+  const { parseWord } = await import('./parsers/word/parseWord')
   return { format: 'docx', rows: parseWord(bytes) }
 }
 
@@ -48,15 +46,18 @@ async function readTextFile(
   { onPhase }: ParseOptions
 ): Promise<FileContent> {
   await onPhase?.('decoding')
+  const { decodeText } = await import('./parsers/decodeText')
   const text = decodeText(bytes)
   const format = detectTextFormat(fileName, text)
 
   await onPhase?.('parsing')
   switch (format) {
     case 'opml': {
+      const { parseOpml } = await import('./parsers/opml/parseOpml')
       return { format, ...parseOpml(text) }
     }
     case 'md': {
+      const { parseMarkdown } = await import('./parsers/markdown/parseMarkdown')
       return { format, rows: parseMarkdown(text) }
     }
     case 'txt':
