@@ -16,6 +16,7 @@ export const STORE_MODES = [
   'failed',
   'offline',
   'unavailable',
+  'unresponsive',
 ] as const
 
 export type StoreMode = (typeof STORE_MODES)[number]
@@ -29,14 +30,16 @@ export function createDevBilling(
   storage: KeyValueStorage,
   getMode: () => StoreMode = () => 'purchased'
 ): Billing {
-  function assertReachable(): void {
+  async function contactStore(): Promise<StoreMode> {
     const mode = getMode()
+    if (mode === 'unresponsive') return new Promise(() => {})
     if (mode === 'offline' || mode === 'unavailable')
       throw new BillingError(mode)
+    return mode
   }
 
   async function getCurrentEntitlement(): Promise<Entitlement> {
-    assertReachable()
+    await contactStore()
     const storedText = await storage.getItem(ENTITLEMENT_KEY)
     return storedText ? JSON.parse(storedText) : FREE_ENTITLEMENT
   }
@@ -47,14 +50,14 @@ export function createDevBilling(
     restorePurchases: getCurrentEntitlement,
 
     async getProducts() {
-      assertReachable()
+      await contactStore()
       return SAMPLE_PRODUCTS
     },
 
     async purchaseProduct(productId) {
-      const mode = getMode()
+      const mode = await contactStore()
       if (mode === 'cancelled' || mode === 'pending') return { status: mode }
-      if (mode !== 'purchased') throw new BillingError(mode)
+      if (mode === 'failed') throw new BillingError(mode)
 
       const entitlement = createEntitlement(productId)
       await storage.setItem(ENTITLEMENT_KEY, JSON.stringify(entitlement))
