@@ -1,8 +1,10 @@
 import { createRoot } from 'react-dom/client'
 import App from '@/App'
 import { createPreviewServices } from './services/createPreviewServices'
+import { suppressClickAfterDrag } from './suppressClickAfterDrag'
 import { SimulationPanel } from './SimulationPanel'
 
+suppressClickAfterDrag()
 const services = await createPreviewServices()
 
 createRoot(document.getElementById('app')!).render(<App services={services} />)

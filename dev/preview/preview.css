@@ -28,6 +28,10 @@
   src: url('../../node_modules/@react-native-vector-icons/lucide/fonts/Lucide.ttf');
 }
 
+html {
+  overscroll-behavior: none;
+}
+
 body {
   display: flex;
   align-items: center;
@@ -46,9 +50,17 @@ body {
   width: 100%;
   height: 100%;
   overflow: clip;
+  user-select: none;
+}
+
+/* A phone keeps the layout and scroll position of the screens below the top. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
 }
 
 #app * {
+  touch-action: pan-y;
   scrollbar-width: none;
 }
 

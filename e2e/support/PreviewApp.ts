@@ -1,6 +1,8 @@
 import type { Locator, Page } from '@playwright/test'
 
 const SWIPE_STEP_COUNT = 10
+// Without a rest Chromium starts a fling, which swallows the next tap.
+const SWIPE_REST_MS = 150
 
 type ButtonName = string | RegExp
 
@@ -94,6 +96,7 @@ export class PreviewApp {
         touchPoints: [{ x: startX + (distance * step) / SWIPE_STEP_COUNT, y }],
       })
     }
+    await this.page.waitForTimeout(SWIPE_REST_MS)
     await onHold?.()
     await session.send('Input.dispatchTouchEvent', {
       type: 'touchEnd',

@@ -3,10 +3,10 @@ import { clearDropboxDirectory } from './dropboxDirectory'
 import { PreviewApp } from './PreviewApp'
 import { installScriptedSpeech } from './scriptedSpeech'
 
-// react-native-web logs the first for Android's back button; Chromium logs the
-// second for each failed request. A phone logs neither.
+// react-native-web logs the native modules that it lacks, and Chromium logs
+// each failed request. A phone logs none of these.
 const BROWSER_ONLY_MESSAGE =
-  /^(BackHandler is not supported|Failed to load resource)/
+  /^(BackHandler is not supported|Animated: `useNativeDriver`|Failed to load resource)/
 
 type Fixtures = {
   app: PreviewApp

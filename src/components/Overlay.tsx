@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import {
   createContext,
   type Dispatch,
@@ -36,13 +37,16 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 /** Renders `children` above every screen. */
 export function Overlay({ children }: PropsWithChildren): ReactNode {
   const setOverlayCount = useContext(SetOverlayCountContext)
+  // A shared file can open another screen above the one that owns `children`.
+  const isFocused = useIsFocused()
 
   useEffect(() => {
+    if (!isFocused) return
     setOverlayCount?.((count) => count + 1)
     return () => setOverlayCount?.((count) => count - 1)
-  }, [setOverlayCount])
+  }, [isFocused, setOverlayCount])
 
-  return <Portal>{children}</Portal>
+  return isFocused && <Portal>{children}</Portal>
 }
 
 const styles = StyleSheet.create({

@@ -17,7 +17,10 @@ export type NowPlayingInfo = {
 
 /** Calls take effect in call order, also when the caller does not await them. */
 export type AudioSession = {
-  /** Requests audio focus and starts the audio clock. Rejects if refused. */
+  /**
+   * Requests audio focus and starts the audio clock. On refusal iOS rejects,
+   * and Android reports `interruptionBegan`.
+   */
   activateSession(): Promise<void>
   /** Stops the audio clock and keeps the lock-screen controls. */
   suspendSession(): Promise<void>

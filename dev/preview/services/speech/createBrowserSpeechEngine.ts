@@ -1,7 +1,11 @@
-import type { SpeechEngine } from '@/services/SpeechEngine'
+import type { SpeechEngine, Voice } from '@/services/SpeechEngine'
 import { simulation } from '../../simulation'
 import { createEspeakSpeaker, ESPEAK_VOICES } from './createEspeakSpeaker'
 import { getWebSpeechVoices, speakWithWebSpeech } from './webSpeech'
+
+function hasOfflineVoice(voices: Voice[]): boolean {
+  return voices.some(({ requiresNetwork }) => !requiresNetwork)
+}
 
 /** Speaks with the browser's voices, or with espeak-ng when it has none. */
 export function createBrowserSpeechEngine(): SpeechEngine {
@@ -14,14 +18,14 @@ export function createBrowserSpeechEngine(): SpeechEngine {
       simulation.store.setState({ lastSpokenText: utterance.text })
 
       const voices = await getWebSpeechVoices()
-      if (voices.length > 0) return speakWithWebSpeech(utterance, signal)
+      if (hasOfflineVoice(voices)) return speakWithWebSpeech(utterance, signal)
       speakWithEspeak ??= createEspeakSpeaker()
       return speakWithEspeak(utterance, signal)
     },
 
     async getVoices() {
       const voices = await getWebSpeechVoices()
-      return voices.length > 0 ? voices : ESPEAK_VOICES
+      return hasOfflineVoice(voices) ? voices : ESPEAK_VOICES
     },
 
     requestEngineInstall: async () =>

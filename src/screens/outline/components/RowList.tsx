@@ -35,6 +35,8 @@ import { useRowScrolling } from '../useRowScrolling'
 import { OutlineRow } from './OutlineRow'
 import { RowMenu } from './RowMenu'
 
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 }
+
 type RowListProps = { document: OutlineDocument; focus: RowFocus | undefined }
 
 export function RowList({ document, focus }: RowListProps): ReactNode {
@@ -108,6 +110,7 @@ export function RowList({ document, focus }: RowListProps): ReactNode {
         )}
         onLoad={scrolling.handleLoad}
         onScrollBeginDrag={scrolling.stopFollowing}
+        viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={scrolling.handleViewabilityChange}
         contentContainerStyle={styles.content}
       />
