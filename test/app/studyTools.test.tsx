@@ -10,7 +10,7 @@ import {
 describe('Quiz me', () => {
   const ROW_TEXT = 'Battery: harmful contact'
 
-  async function hearPrompt() {
+  async function playPrompt() {
     const services = await renderPlayer('Preface', [
       'Preface',
       ROW_TEXT,
@@ -29,14 +29,14 @@ describe('Quiz me', () => {
   })
 
   it('shows the prompt without the answer or the next row', async () => {
-    await hearPrompt()
+    await playPrompt()
 
     expect(screen.getByText('Battery:')).toBeVisible()
     expect(screen.queryByText(/harmful contact|Assault/)).toBeNull()
   })
 
   it('hides the answer in the mini player too', async () => {
-    await hearPrompt()
+    await playPrompt()
 
     await pressButtons('Close player')
 
@@ -46,7 +46,7 @@ describe('Quiz me', () => {
   })
 
   it('counts the thinking time down', async () => {
-    const { audioSession } = await hearPrompt()
+    const { audioSession } = await playPrompt()
 
     audioSession.advanceClock(1)
     await runAndSettle(() => jest.advanceTimersByTime(1000))
@@ -55,7 +55,7 @@ describe('Quiz me', () => {
   })
 
   it('shows the answer when it is spoken', async () => {
-    const { audioSession } = await hearPrompt()
+    const { audioSession } = await playPrompt()
 
     await runAndSettle(() => audioSession.advanceClock(4))
 
@@ -63,7 +63,7 @@ describe('Quiz me', () => {
   })
 
   it('ends the wait on Reveal', async () => {
-    const { speechEngine } = await hearPrompt()
+    const { speechEngine } = await playPrompt()
 
     await pressButtons('Reveal')
 
@@ -74,7 +74,7 @@ describe('Quiz me', () => {
   })
 
   it('highlights a word of the answer in the whole row', async () => {
-    const { speechEngine } = await hearPrompt()
+    const { speechEngine } = await playPrompt()
     await pressButtons('Reveal')
 
     await runAndSettle(() => speechEngine.reportWord('contact'))

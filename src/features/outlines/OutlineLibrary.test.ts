@@ -1,11 +1,7 @@
-import { migrateDatabase } from '@/features/storage/migrateDatabase'
-import { MIGRATIONS } from '@/features/storage/migrations'
 import { QuotaExceededError } from '@/features/subscription/quota'
-import {
-  type FakeDatabase,
-  openFakeDatabase,
-} from '../../../test/fakes/FakeDatabase'
+import type { FakeDatabase } from '../../../test/fakes/FakeDatabase'
 import { flushPromises } from '../../../test/support/flushPromises'
+import { openMigratedDatabase } from '../../../test/support/openMigratedDatabase'
 import {
   createNumberedLines,
   createRevision,
@@ -69,8 +65,7 @@ function selectNumber(sql: string): number {
 }
 
 beforeEach(async () => {
-  database = await openFakeDatabase()
-  await migrateDatabase(database, MIGRATIONS)
+  database = await openMigratedDatabase()
   library = await loadLibrary()
   outlineId = (await library.addOutline(createRevision(TORTS_LINES))).id
   await library.openDocument(outlineId)

@@ -1,10 +1,6 @@
 import { OutlineLibrary } from '@/features/outlines/OutlineLibrary'
-import { migrateDatabase } from '@/features/storage/migrateDatabase'
-import { MIGRATIONS } from '@/features/storage/migrations'
-import {
-  type FakeDatabase,
-  openFakeDatabase,
-} from '../../../test/fakes/FakeDatabase'
+import type { FakeDatabase } from '../../../test/fakes/FakeDatabase'
+import { openMigratedDatabase } from '../../../test/support/openMigratedDatabase'
 import {
   createNumberedLines,
   createRevision,
@@ -25,8 +21,7 @@ async function searchTexts(query: string, offset = 0) {
 }
 
 beforeEach(async () => {
-  database = await openFakeDatabase()
-  await migrateDatabase(database, MIGRATIONS)
+  database = await openMigratedDatabase()
   library = new OutlineLibrary(database, () => Infinity)
 })
 
