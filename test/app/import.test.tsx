@@ -185,6 +185,15 @@ describe('the share action', () => {
 
     expect(screen.getByText('No outlines yet')).toBeVisible()
   })
+
+  it('shows the preview above an open menu', async () => {
+    const services = await renderApp({ outlines: { Torts: ['Duty'] } })
+    await pressButtons('Options for Torts')
+
+    await shareFile(services, 'Contracts.txt', 'Offer')
+
+    expect(screen.getByText('Offer')).toBeVisible()
+  })
 })
 
 describe('a file with the name of an earlier import', () => {
