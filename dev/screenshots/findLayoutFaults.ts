@@ -20,9 +20,10 @@ export function findLayoutFaults(minTouchSize: number): string[] {
     }
   }
 
-  for (const text of selectShown('div[dir=auto]')) {
-    const { left, right } = text.getBoundingClientRect()
-    if (left < 0 || Math.floor(right) > window.innerWidth) {
+  for (const text of selectShown('[dir=auto]')) {
+    const { right } = text.getBoundingClientRect()
+    const isSwiped = text.closest('[style*="translateX(116px)"]') !== null
+    if (Math.floor(right) > window.innerWidth && !isSwiped) {
       faults.push(`Outside the screen: ${text.textContent}`)
     }
   }

@@ -36,12 +36,12 @@ test('outline and search', async ({ app, page }) => {
   await app.getButton('Proximate cause').waitFor()
   await captureScene(app, 'outline-search-result')
 
-  await app.swipeElement(app.getButton(/^Eggshell/), 140, () =>
-    captureScene(app, 'outline-swipe')
-  )
   await page.reload()
   await app.openOutline('Torts')
   await captureScene(app, 'outline-resume')
+  await app.swipeElement(app.getButton(/^Palsgraf/), 140, () =>
+    captureScene(app, 'outline-swipe')
+  )
 })
 
 test('player', async ({ app, page }) => {

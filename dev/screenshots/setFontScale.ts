@@ -21,9 +21,7 @@ export function setFontScale(fontScale: number): void {
   }
   if (fontScale === 1) return
 
-  for (const element of document.querySelectorAll(
-    '#app :is(div[dir=auto], input)'
-  )) {
+  for (const element of document.querySelectorAll('#app [dir=auto]')) {
     const fiberEntry = Object.entries(element).find(([key]) =>
       key.startsWith('__reactFiber')
     )

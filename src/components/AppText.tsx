@@ -4,6 +4,9 @@ import type { ColorName } from '@/theme/colors'
 import { type TextVariant, typography } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
 
+// As in the system's own styles, titles grow less than body text does.
+const MAX_SCALED_FONT_SIZE = 38
+
 export type AppTextProps = TextProps & {
   variant?: TextVariant
   color?: ColorName
@@ -20,6 +23,9 @@ export function AppText({
   const colors = useColors()
   return (
     <Text
+      maxFontSizeMultiplier={
+        MAX_SCALED_FONT_SIZE / typography[variant].fontSize
+      }
       {...textProps}
       style={[
         styles.text,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { Tone } from '@/theme/colors'
 import { radii, spacing } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
@@ -7,6 +7,8 @@ import type { LabeledAction } from '@/utils/LabeledAction'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { TextLink } from './TextLink'
+
+const MAX_INLINE_FONT_SCALE = 1.3
 
 type BannerProps = {
   message: string
@@ -22,16 +24,19 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const colors = useColors()
+  const hasLargeText = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE
   return (
     <View
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}
     >
       <Icon name={icon} size={18} color={tone} />
-      <AppText accessibilityRole="alert" color={tone} style={styles.message}>
-        {message}
-      </AppText>
-      {action && <TextLink {...action} color={tone} />}
+      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+        <AppText accessibilityRole="alert" color={tone} style={styles.message}>
+          {message}
+        </AppText>
+        {action && <TextLink {...action} color={tone} />}
+      </View>
     </View>
   )
 }
@@ -44,5 +49,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.button,
   },
-  message: { flex: 1, paddingVertical: spacing.md, fontSize: 14 },
+  content: { flex: 1, alignItems: 'flex-start' },
+  inlineContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  message: { paddingVertical: spacing.md, fontSize: 14 },
 })

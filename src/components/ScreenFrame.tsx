@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { MAX_CONTENT_WIDTH } from '@/theme/metrics'
+import { MAX_CONTENT_WIDTH, spacing } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
 
 /** Keeps `children` clear of the system bars and the keyboard. */
@@ -9,9 +9,9 @@ export function ScreenFrame({ children }: PropsWithChildren): ReactNode {
   const colors = useColors()
   const insets = useSafeAreaInsets()
   const safePadding = {
-    paddingTop: insets.top,
+    paddingTop: Math.max(insets.top, spacing.sm),
     paddingRight: insets.right,
-    paddingBottom: insets.bottom,
+    paddingBottom: Math.max(insets.bottom, spacing.sm),
     paddingLeft: insets.left,
   }
 

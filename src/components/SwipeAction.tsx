@@ -69,8 +69,6 @@ export function SwipeAction({
   })
   const contentStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: sign * distance.get() }],
-    // Releasing a drag must not also press the content.
-    pointerEvents: distance.get() > 0 ? 'box-only' : 'auto',
   }))
 
   return (

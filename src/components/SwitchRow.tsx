@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { Switch } from 'react-native-paper'
 import { CardRow } from './CardRow'
 import type { IconName } from './Icon'
+import { SwitchIndicator } from './SwitchIndicator'
 import { Touchable } from './Touchable'
 
 type SwitchRowProps = {
@@ -29,14 +28,8 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
     >
       <CardRow label={label} icon={icon} description={description}>
-        <View aria-hidden style={styles.indicator}>
-          <Switch value={isOn} />
-        </View>
+        <SwitchIndicator isOn={isOn} />
       </CardRow>
     </Touchable>
   )
 }
-
-const styles = StyleSheet.create({
-  indicator: { pointerEvents: 'box-only' },
-})

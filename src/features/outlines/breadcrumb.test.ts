@@ -3,7 +3,7 @@ import {
   getRowByText,
   TORTS_LINES,
 } from '../../../test/support/outlines'
-import { getBreadcrumb, shortenHeading } from './breadcrumb'
+import { formatBreadcrumb, getBreadcrumb, shortenHeading } from './breadcrumb'
 
 it('lists the ancestors, outermost first', () => {
   const document = createTestDocument(TORTS_LINES)
@@ -15,4 +15,8 @@ it('lists the ancestors, outermost first', () => {
 
 it('shortens a long heading without splitting a surrogate pair', () => {
   expect(shortenHeading('📘'.repeat(41))).toBe(`${'📘'.repeat(40)}…`)
+})
+
+it('keeps the first and the nearest headings of a long path', () => {
+  expect(formatBreadcrumb(['A', 'B', 'C', 'D', 'E'])).toBe('A › … › D › E')
 })

@@ -1,6 +1,7 @@
 import type { Row } from './Row'
 import { getAncestors } from './rowTree'
 
+const MAX_HEADING_COUNT = 4
 const MAX_HEADING_LENGTH = 40
 
 export function shortenHeading(text: string): string {
@@ -9,8 +10,13 @@ export function shortenHeading(text: string): string {
   return `${characters.slice(0, MAX_HEADING_LENGTH).join('').trimEnd()}…`
 }
 
+/** A long path keeps its first heading and its nearest ones. */
 export function formatBreadcrumb(headings: string[]): string {
-  return headings.map(shortenHeading).join(' › ')
+  const shownHeadings =
+    headings.length > MAX_HEADING_COUNT
+      ? [headings[0], '…', ...headings.slice(2 - MAX_HEADING_COUNT)]
+      : headings
+  return shownHeadings.map(shortenHeading).join(' › ')
 }
 
 export function getBreadcrumb(rows: Row[], row: Row): string {

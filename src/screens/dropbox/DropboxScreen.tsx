@@ -6,6 +6,7 @@ import { TopBar } from '@/components/TopBar'
 import { useFeatures } from '@/features/useFeatures'
 import { Screen } from '@/screens/shared/Screen'
 import { AccountCard } from './components/AccountCard'
+import { ConnectButton } from './components/ConnectButton'
 import { ConnectPrompt } from './components/ConnectPrompt'
 import { DisconnectButton } from './components/DisconnectButton'
 import { DropboxBanner } from './components/DropboxBanner'
@@ -15,7 +16,7 @@ export default function DropboxScreen(): ReactNode {
   const { link, files } = useStore(useFeatures().dropbox.state.store)
 
   return (
-    <Screen>
+    <Screen footer={!link && <ConnectButton />}>
       <TopBar title={t('dropbox.title')} />
       <ScrollContent>
         <DropboxBanner isExpired={link?.status === 'expired'} />

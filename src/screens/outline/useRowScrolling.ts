@@ -18,6 +18,7 @@ type RowScrolling = {
   startFollowing: () => void
   stopFollowing: () => void
   handleLoad: () => void
+  handleScroll: () => void
   handleViewabilityChange: (info: { changed: ViewToken<Row>[] }) => void
 }
 
@@ -34,6 +35,7 @@ export function useRowScrolling(
   const isMotionReduced = useReducedMotion()
   const [isLoaded, setIsLoaded] = useState(false)
   const activeScrollCountRef = useRef(0)
+  const hasUserScrolledRef = useRef(false)
   // The user's choice of mode holds until the next focus arrives.
   const [choice, setChoice] = useState({ focus, mode: getModeForFocus(focus) })
   const mode = choice.focus === focus ? choice.mode : getModeForFocus(focus)
@@ -49,6 +51,7 @@ export function useRowScrolling(
       : findVisibleIndex(visibleRows, targetRowIndex)
 
   useEffect(() => {
+    hasUserScrolledRef.current = false
     const list = listRef.current
     if (!list || !isLoaded || targetIndex === undefined) return
     const { startIndex, endIndex } = list.computeVisibleIndices()
@@ -73,12 +76,16 @@ export function useRowScrolling(
   )
   const stopFollowing = (): void => setChoice({ focus, mode: 'manual' })
 
+  function handleScroll(): void {
+    hasUserScrolledRef.current = activeScrollCountRef.current === 0
+  }
+
   // A screen reader or a tap on the status bar scrolls without a drag.
   function handleViewabilityChange(info: { changed: ViewToken<Row>[] }): void {
     const hasTargetLeft = info.changed.some(
       ({ index, isViewable }) => index === targetIndex && !isViewable
     )
-    if (hasTargetLeft && activeScrollCountRef.current === 0) stopFollowing()
+    if (hasTargetLeft && hasUserScrolledRef.current) stopFollowing()
   }
 
   return {
@@ -87,6 +94,7 @@ export function useRowScrolling(
     startFollowing,
     stopFollowing,
     handleLoad: () => setIsLoaded(true),
+    handleScroll,
     handleViewabilityChange,
   }
 }

@@ -8,7 +8,6 @@ import {
   type LoadedPlayback,
   useLoadedPlayback,
 } from '@/features/playback/useLoadedPlayback'
-import { joinCaption } from '@/i18n/formatters'
 import { useRootNavigation } from '@/navigation/useRootNavigation'
 import { MIN_TOUCH_SIZE } from '@/theme/metrics'
 import { NextRowButton } from './NextRowButton'
@@ -36,7 +35,8 @@ function getCaption({
     total: rows.length,
   })
   return {
-    text: joinCaption([section?.text ?? outline.title, rowPosition]),
+    text: section?.text ?? outline.title,
+    suffix: rowPosition,
     icon: loop ? 'repeat' : undefined,
   }
 }

@@ -5,9 +5,15 @@ import { FloatingCard } from '@/components/FloatingCard'
 import { Icon, type IconName } from '@/components/Icon'
 import { ProgressBar } from '@/components/ProgressBar'
 import { Touchable } from '@/components/Touchable'
+import { joinCaption } from '@/i18n/formatters'
 import { spacing } from '@/theme/metrics'
 
-export type BarCaption = { text: string; icon?: IconName }
+export type BarCaption = {
+  text: string
+  icon?: IconName
+  /** Follows `text`, which is cut short to make room for it. */
+  suffix?: string
+}
 
 type PlayerBarProps = {
   title: string
@@ -21,7 +27,7 @@ type PlayerBarProps = {
 
 export function PlayerBar({
   title,
-  caption: { text, icon },
+  caption: { text, icon, suffix },
   progressFraction,
   pressLabel,
   children,
@@ -31,7 +37,7 @@ export function PlayerBar({
     <FloatingCard>
       <View style={styles.bar}>
         <Touchable
-          accessibilityLabel={`${pressLabel}, ${text}`}
+          accessibilityLabel={`${pressLabel}, ${joinCaption([text, suffix])}`}
           onPress={onPress}
           style={styles.summary}
         >
@@ -43,11 +49,19 @@ export function PlayerBar({
             <AppText
               variant="caption"
               color="textSupporting"
-              numberOfLines={1}
-              ellipsizeMode="middle"
+              numberOfLines={suffix ? 1 : 2}
             >
               {text}
             </AppText>
+            {suffix !== undefined && (
+              <AppText
+                variant="caption"
+                color="textSupporting"
+                style={styles.suffix}
+              >
+                · {suffix}
+              </AppText>
+            )}
           </View>
         </Touchable>
         {children}
@@ -66,5 +80,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  suffix: { flexShrink: 0, maxWidth: '88%' },
   progress: { height: 3, borderRadius: 0 },
 })

@@ -8,8 +8,9 @@ import { ROW_PADDING } from './RowText'
 
 const MARKER_WIDTH = 32
 const WIDE_INDENT = 16
-// Deeper levels indent less, so that level 10 is readable on a narrow phone.
-const NARROW_INDENT = 6
+// Deeper levels indent less and add no guide, so that level 10 is readable on a
+// narrow phone.
+const NARROW_INDENT = 7
 const LAST_WIDE_LEVEL = 4
 
 type RowGutterProps = {
@@ -30,29 +31,34 @@ function getGutterWidth(level: number): number {
   )
 }
 
-/** A row's indentation, with one guide per ancestor, and its marker. */
+/** A row's indentation, its guide lines and its marker. */
 export function RowGutter({
   level,
   icon,
-  accentLevel,
+  accentLevel = null,
 }: RowGutterProps): ReactNode {
   const colors = useColors()
   const { fontScale } = useWindowDimensions()
+  const accentGuideLevel =
+    accentLevel === null ? null : Math.min(accentLevel, LAST_WIDE_LEVEL - 1)
 
   return (
     <View style={[styles.gutter, { width: getGutterWidth(level) }]}>
-      {Array.from({ length: level }, (_, guideLevel) => (
-        <View
-          key={guideLevel}
-          style={[
-            styles.guide,
-            { left: getGutterWidth(guideLevel) - MARKER_WIDTH / 2 - 1 },
-            guideLevel === accentLevel
-              ? { width: 2, backgroundColor: colors.primary }
-              : { width: 1, backgroundColor: colors.border },
-          ]}
-        />
-      ))}
+      {Array.from(
+        { length: Math.min(level, LAST_WIDE_LEVEL) },
+        (_, guideLevel) => (
+          <View
+            key={guideLevel}
+            style={[
+              styles.guide,
+              { left: getGutterWidth(guideLevel) - MARKER_WIDTH / 2 - 1 },
+              guideLevel === accentGuideLevel
+                ? { width: 2, backgroundColor: colors.primary }
+                : { width: 1, backgroundColor: colors.border },
+            ]}
+          />
+        )
+      )}
       <View
         style={[
           styles.marker,

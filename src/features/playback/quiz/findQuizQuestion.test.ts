@@ -40,3 +40,7 @@ it('prefers the definition in a heading to its list', () => {
     findFirstQuestion(['Battery: a tort', '\tIntent', '\tContact'])
   ).toEqual({ promptEnd: 8, itemCount: null })
 })
+
+it('does not ask for a list whose heading has nothing to pronounce', () => {
+  expect(findFirstQuestion(['***', '\tIntent', '\tContact'])).toBeNull()
+})

@@ -1,3 +1,4 @@
+import { hasLetterOrDigit } from '@/features/abbreviations/characters'
 import type { OutlineDocument } from '@/features/outlines/OutlineDocument'
 import type { Row } from '@/features/outlines/Row'
 import { isSection } from '@/features/outlines/rowTree'
@@ -34,6 +35,7 @@ export function findQuizQuestion(
   const promptEnd = findPromptEnd(row.text)
   if (promptEnd !== null) return { promptEnd, itemCount: null }
 
+  if (!hasLetterOrDigit(row.text)) return null
   const itemCount = countListItems(document, row)
   return itemCount === null ? null : { promptEnd: row.text.length, itemCount }
 }

@@ -1,38 +1,22 @@
 import { t } from 'i18next'
 import type { ReactNode } from 'react'
-import { useStore } from 'zustand'
-import { AppButton } from '@/components/AppButton'
 import { CardGroup } from '@/components/CardGroup'
 import { CardRow } from '@/components/CardRow'
 import { IconBadge } from '@/components/IconBadge'
 import { StatusMessage } from '@/components/StatusMessage'
-import { useFeatures } from '@/features/useFeatures'
 
 export function ConnectPrompt(): ReactNode {
-  const { dropbox } = useFeatures()
-  const isConnecting = useStore(
-    dropbox.activityStore,
-    ({ operation }) => operation === 'connecting'
-  )
-
   return (
-    <>
-      <StatusMessage
-        illustration={<IconBadge icon="cloud" />}
-        title={t('dropbox.intro.title')}
-        message={t('dropbox.intro.message')}
-      >
-        <CardGroup>
-          <CardRow icon="folder-open" label={t('dropbox.intro.folder')} />
-          <CardRow icon="refresh-cw" label={t('dropbox.intro.edits')} />
-          <CardRow icon="shield-check" label={t('dropbox.intro.privacy')} />
-        </CardGroup>
-      </StatusMessage>
-      <AppButton
-        label={t(isConnecting ? 'dropbox.connecting' : 'dropbox.connect')}
-        isBusy={isConnecting}
-        onPress={() => dropbox.connectAccount()}
-      />
-    </>
+    <StatusMessage
+      illustration={<IconBadge icon="cloud" />}
+      title={t('dropbox.intro.title')}
+      message={t('dropbox.intro.message')}
+    >
+      <CardGroup>
+        <CardRow icon="folder-open" label={t('dropbox.intro.folder')} />
+        <CardRow icon="refresh-cw" label={t('dropbox.intro.edits')} />
+        <CardRow icon="shield-check" label={t('dropbox.intro.privacy')} />
+      </CardGroup>
+    </StatusMessage>
   )
 }

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react'
+import { Divider } from '@/components/Divider'
 import { ScrollContent } from '@/components/ScrollContent'
 import { findReplaceableOutline } from '@/features/import/findReplaceableOutline'
 import type { ParsedOutline } from '@/features/import/parseOutlineFile'
@@ -40,6 +41,7 @@ export function ImportPreview({
         />
         <PreviewRows parsedRows={parsedOutline.rows} />
       </ScrollContent>
+      <Divider />
       <ImportActions
         revision={revision}
         replaceableOutline={replaceableOutline}

@@ -35,7 +35,8 @@ import { useRowScrolling } from '../useRowScrolling'
 import { OutlineRow } from './OutlineRow'
 import { RowMenu } from './RowMenu'
 
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 }
+// The shortest time with which a change is reported after its scroll event.
+const VIEWABILITY_CONFIG = { minimumViewTime: 1 }
 
 type RowListProps = { document: OutlineDocument; focus: RowFocus | undefined }
 
@@ -50,8 +51,10 @@ export function RowList({ document, focus }: RowListProps): ReactNode {
   const savedRowIndex = outline.isFinished
     ? undefined
     : (outline.lastRowIndex ?? undefined)
-  const currentRowIndex = useStore(controller.store, ({ position }) =>
-    position?.outlineId === outline.id ? position.row.index : savedRowIndex
+  const currentRowIndex = useStore(controller.store, ({ position, status }) =>
+    position?.outlineId === outline.id && status !== 'finished'
+      ? position.row.index
+      : savedRowIndex
   )
   const scrolling = useRowScrolling(
     listRef,
@@ -109,6 +112,7 @@ export function RowList({ document, focus }: RowListProps): ReactNode {
           />
         )}
         onLoad={scrolling.handleLoad}
+        onScroll={scrolling.handleScroll}
         onScrollBeginDrag={scrolling.stopFollowing}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={scrolling.handleViewabilityChange}

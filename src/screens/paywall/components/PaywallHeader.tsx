@@ -7,22 +7,30 @@ import { BookCover } from '@/components/BookCover'
 import { useQuota } from '@/features/subscription/useQuota'
 import { useFeatures } from '@/features/useFeatures'
 import { spacing } from '@/theme/metrics'
+import { useIsCompactHeight } from '@/theme/useIsCompactHeight'
 
 type PaywallHeaderProps = { pendingTitle: string | undefined }
 
 export function PaywallHeader({ pendingTitle }: PaywallHeaderProps): ReactNode {
   const { tier } = useStore(useFeatures().subscription.store)
   const { outlineCount, outlineLimit } = useQuota()
+  const isCompact = useIsCompactHeight()
   const usage = t(`paywall.usage.${tier}`, { outlineCount, outlineLimit })
 
   return (
     <View style={styles.header}>
-      <View style={styles.covers}>
-        {t('paywall.courses', { returnObjects: true }).map((title, index) => (
-          <BookCover key={title} title={title} colorIndex={index} />
-        ))}
-      </View>
-      <AppText accessibilityRole="header" variant="display" isCentered>
+      {!isCompact && (
+        <View style={styles.covers}>
+          {t('paywall.courses', { returnObjects: true }).map((title, index) => (
+            <BookCover key={title} title={title} colorIndex={index} />
+          ))}
+        </View>
+      )}
+      <AppText
+        accessibilityRole="header"
+        variant={isCompact ? 'title' : 'display'}
+        isCentered
+      >
         {t('paywall.title')}
       </AppText>
       <AppText color="textSupporting" isCentered>

@@ -52,7 +52,12 @@ export function PeriodTabs({
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', padding: 2, borderRadius: radii.button + 2 },
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 2,
+    borderRadius: radii.button + 2,
+  },
   tab: {
     flexGrow: 1,
     flexShrink: 1,

@@ -42,5 +42,5 @@ export function StudyToolbar({
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', justifyContent: 'space-between' },
+  toolbar: { flexDirection: 'row', justifyContent: 'space-between', gap: 2 },
 })
