@@ -62,6 +62,16 @@ describe('returning to the app offline after the plan’s end date', () => {
 
     expect(screen.getByText('0 of 2 outlines')).toBeVisible()
   })
+
+  it('confirms the renewal as soon as the phone is online', async () => {
+    const { billing, networkMonitor } = await returnOffline(4)
+    billing.errorCode = null
+    billing.grantTier('five')
+
+    await runAndSettle(() => networkMonitor.setOnline(true))
+
+    expect(screen.getByText('0 of 5 outlines')).toBeVisible()
+  })
 })
 
 describe('a locked outline', () => {

@@ -9,7 +9,10 @@ export function subscribeToSystemEvents({
   voices,
 }: Features): void {
   audioSession.subscribe((event) => handleAudioEvent(controller, event))
-  networkMonitor.subscribe((isOnline) => onlineManager.setOnline(isOnline))
+  networkMonitor.subscribe((isOnline) => {
+    onlineManager.setOnline(isOnline)
+    if (isOnline) void subscription.refreshEntitlement()
+  })
   device.subscribeToForeground((isForeground) => {
     if (isForeground) {
       voices.clearCache()
