@@ -1,8 +1,8 @@
 import { createRoot } from 'react-dom/client'
 import App from '@/App'
 import { createPreviewServices } from './services/createPreviewServices'
-import { suppressClickAfterDrag } from './suppressClickAfterDrag'
 import { SimulationPanel } from './SimulationPanel'
+import { suppressClickAfterDrag } from './suppressClickAfterDrag'
 
 suppressClickAfterDrag()
 const services = await createPreviewServices()

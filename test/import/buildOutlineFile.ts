@@ -1,10 +1,8 @@
 import { strToU8 } from 'fflate'
-
 import type {
   OutlineFormat,
   ParsedRow,
 } from '@/features/import/parseOutlineFile'
-
 import { buildListItem, buildWordFile } from './buildWordFile'
 import { escapeXml } from './escapeXml'
 

@@ -1,5 +1,4 @@
 import { strToU8, zipSync } from 'fflate'
-
 import { escapeXml } from './escapeXml'
 
 type WordDefinitions = { styles?: string; numbering?: string }

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
-
 import expectedResults from '../fixtures/import/expected.json'
 import { parseFileContent } from './parseFileContent'
 

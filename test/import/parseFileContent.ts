@@ -1,10 +1,8 @@
 import { strToU8 } from 'fflate'
-
 import {
   type ParsedOutline,
   parseOutlineFile,
 } from '@/features/import/parseOutlineFile'
-
 import { formatIndentedText } from './buildOutlineFile'
 
 export function parseFileContent(

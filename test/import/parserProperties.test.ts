@@ -1,11 +1,9 @@
 import fc from 'fast-check'
-
 import { OutlineParseError } from '@/features/import/OutlineParseError'
 import {
   type ParsedRow,
   parseOutlineFile,
 } from '@/features/import/parseOutlineFile'
-
 import {
   buildOutlineFile,
   formatIndentedText,

@@ -1,5 +1,4 @@
 import fc from 'fast-check'
-
 import type { ParsedRow } from '@/features/import/parseOutlineFile'
 
 const PHRASES = [

@@ -1,5 +1,4 @@
 import { strToU8, zipSync } from 'fflate'
-
 import {
   buildOutlineFile,
   OUTLINE_FORMATS,

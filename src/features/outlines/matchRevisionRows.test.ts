@@ -1,5 +1,4 @@
 import fc from 'fast-check'
-
 import { rowsArbitrary } from '../../../test/import/rowsArbitrary'
 import { matchRevisionRows } from './matchRevisionRows'
 

@@ -1,5 +1,4 @@
 import type { ParsedRow } from '@/features/import/parseOutlineFile'
-
 import { createSectionFinder } from './revisionMatching/createSectionFinder'
 import { groupIndexesByText } from './revisionMatching/groupIndexesByText'
 import { RevisionTree } from './revisionMatching/RevisionTree'

@@ -1,5 +1,5 @@
-import type { TokenContext } from '../getTokenContext'
 import { hasLetterOrDigit } from '../characters'
+import type { TokenContext } from '../getTokenContext'
 
 const GREEK_LETTER = /[\u0370-\u03ff\u213c]/
 const COMBINING_ACCENT = /^[\u0300-\u036f]/

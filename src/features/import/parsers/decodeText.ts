@@ -1,5 +1,4 @@
 import './textDecoderPolyfill'
-
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { chardet } from 'jschardet'
 

@@ -1,5 +1,4 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js'
-
 import { MAX_FILE_SIZE_BYTES } from '../importLimits'
 import {
   OutlineParseError,

@@ -1,5 +1,4 @@
 import MarkdownIt, { type Env, type Token } from 'markdown-it'
-
 import {
   assertEstimatedRowCount,
   NON_BLANK_LINE_PATTERN,

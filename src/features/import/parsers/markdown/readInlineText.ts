@@ -1,5 +1,4 @@
 import MarkdownIt, { type Env, type Token } from 'markdown-it'
-
 import { cleanText } from '../cleanText'
 import { removeHtmlTags } from '../removeHtmlTags'
 

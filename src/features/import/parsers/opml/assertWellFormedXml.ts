@@ -1,5 +1,4 @@
 import { XMLValidator } from 'fast-xml-parser'
-
 import { createXmlError } from './createXmlError'
 
 /** Simplifies `xml` for validation without changing its line numbers. */

@@ -1,5 +1,4 @@
 import type { ValidationError } from 'fast-xml-parser'
-
 import {
   OutlineParseError,
   type OutlineParseErrorCode,

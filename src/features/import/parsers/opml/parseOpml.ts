@@ -1,5 +1,4 @@
 import { XMLParser } from 'fast-xml-parser'
-
 import { OutlineParseError } from '../../OutlineParseError'
 import {
   assertEstimatedRowCount,

@@ -1,5 +1,4 @@
 import { windows1252toString } from '@exodus/bytes/single-byte.js'
-
 import { cleanText } from '../cleanText'
 import { removeHtmlTags } from '../removeHtmlTags'
 

@@ -1,5 +1,4 @@
 import { strToU8, zipSync } from 'fflate'
-
 import {
   buildParagraph,
   buildWordFile,

@@ -1,7 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { XMLParser } from 'fast-xml-parser'
 import { type Unzipped, unzipSync } from 'fflate'
-
 import { MAX_WORD_XML_SIZE_BYTES } from '../../importLimits'
 import { OutlineParseError } from '../../OutlineParseError'
 import { assertEstimatedRowCount } from '../assertRowCount'
