@@ -64,6 +64,11 @@ body {
   scrollbar-width: none;
 }
 
+/* A phone breaks a word that is wider than its line. */
+#app [dir='auto'] {
+  overflow-wrap: anywhere;
+}
+
 #app input {
   outline: none;
 }
