@@ -65,7 +65,10 @@ it.each([
   ['Torts', 'fileTooLarge'],
   ['Torts.DOCX', 'wordFileTooLarge'],
   ['Torts.pdf', 'pdf'],
-  ['Whiteboard.heic', 'unsupportedType'],
+  ['Torts.doc', 'legacyWord'],
+  ['Torts.rtf', 'richText'],
+  ['Whiteboard.heic', 'image'],
+  ['Slides.pptx', 'unsupportedType'],
 ])('refuses an oversized %s with the code %s', async (fileName, code) => {
   await outlineImport.loadFile(
     createIncomingFile(fileName, new Uint8Array(5 * 1024 * 1024 + 1))

@@ -89,11 +89,16 @@ describe('encoding', () => {
     }
   )
 
-  it('does not mistake text that starts with BM for a bitmap', async () => {
-    expect(await parseToLines('Torts.txt', 'BMW v. Gore § 1')).toEqual([
-      'BMW v. Gore § 1',
-    ])
-  })
+  it.each(['utf8', 'latin1', 'utf16le'] as const)(
+    '%s that starts with BM is not mistaken for a bitmap',
+    async (encoding) => {
+      const bytes = Buffer.from('BMW v. Gore § 1', encoding)
+
+      expect(await parseToLines('Torts.txt', bytes)).toEqual([
+        'BMW v. Gore § 1',
+      ])
+    }
+  )
 })
 
 describe('refusals', () => {

@@ -2,12 +2,24 @@ import { MAX_ROW_COUNT } from '../importLimits'
 import { OutlineParseError } from '../OutlineParseError'
 
 // Allows for wrapped lines and table cells, which are joined into one row.
-const MAX_FRAGMENTS_PER_ROW = 6
+const MAX_FRAGMENT_COUNT = 6 * MAX_ROW_COUNT
 
 export const NON_BLANK_LINE_PATTERN = /\S.*/g
 
 export function assertRowCount(rowCount: number): void {
   if (rowCount > MAX_ROW_COUNT) throw new OutlineParseError('tooManyRows')
+}
+
+/** Refuses `source` as too many rows when the global `pattern` matches too often. */
+export function assertMatchCount(
+  source: string,
+  pattern: RegExp,
+  maxCount: number
+): void {
+  const matches = source.matchAll(pattern)
+  for (let count = 1; !matches.next().done; count += 1) {
+    if (count > maxCount) throw new OutlineParseError('tooManyRows')
+  }
 }
 
 /**
@@ -18,8 +30,5 @@ export function assertEstimatedRowCount(
   source: string,
   fragmentPattern: RegExp
 ): void {
-  const fragments = source.matchAll(fragmentPattern)
-  for (let count = 1; !fragments.next().done; count += 1) {
-    assertRowCount(count / MAX_FRAGMENTS_PER_ROW)
-  }
+  assertMatchCount(source, fragmentPattern, MAX_FRAGMENT_COUNT)
 }

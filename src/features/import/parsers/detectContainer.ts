@@ -1,43 +1,17 @@
 import { latin1toString } from '@exodus/bytes/single-byte.js'
 import { MAX_FILE_SIZE_BYTES } from '../importLimits'
-import {
-  OutlineParseError,
-  type OutlineParseErrorCode,
-} from '../OutlineParseError'
+import { OutlineParseError } from '../OutlineParseError'
 import { getExtension } from './fileExtensions'
-
-type UnsupportedType = {
-  code: OutlineParseErrorCode
-  signaturePattern: RegExp
-  extensionPattern: RegExp
-}
+import {
+  COMPOUND_FILE_PATTERN,
+  findExtensionErrorCode,
+  findSignatureErrorCode,
+} from './unsupportedTypes'
 
 const HEADER_SIZE_BYTES = 12
 const ZIP_SIGNATURE = 'PK\x03\x04'
-// Word uses the compound file format for .doc files and for encrypted .docx
-// files. Only the latter have this stream, whose name is stored as UTF-16.
-const COMPOUND_FILE_PATTERN = /^\xd0\xcf.\xe0/
+// An encrypted .docx file has this stream, whose name is stored as UTF-16.
 const ENCRYPTED_STREAM_NAME = [...'EncryptedPackage'].join('\0')
-
-const UNSUPPORTED_TYPES: UnsupportedType[] = [
-  { code: 'pdf', signaturePattern: /^\s*%PDF-/, extensionPattern: /^pdf$/ },
-  {
-    code: 'legacyWord',
-    signaturePattern: COMPOUND_FILE_PATTERN,
-    extensionPattern: /^doc$/,
-  },
-  {
-    code: 'richText',
-    signaturePattern: /^\{\\rtf/,
-    extensionPattern: /^rtfd?$/,
-  },
-  {
-    code: 'image',
-    signaturePattern:
-      /^(\x89PNG|\xff\xd8\xff|GIF8[79]a|RIFF.{4}WEBP|.{4}ftyp(hei|mif|avi))/s,
-    extensionPattern: /^(png|jpe?g|gif|hei[cf]|webp|tiff?|bmp|svg)$/,
-  },
-]
 
 // The content of these files would pass for a Word file or for plain text.
 const OTHER_DOCUMENT_EXTENSION_PATTERN =
@@ -66,10 +40,9 @@ export function detectContainer(
     throw new OutlineParseError('passwordProtected')
   }
 
-  const unsupportedType =
-    UNSUPPORTED_TYPES.find((type) => type.signaturePattern.test(header)) ??
-    UNSUPPORTED_TYPES.find((type) => type.extensionPattern.test(extension))
-  if (unsupportedType) throw new OutlineParseError(unsupportedType.code)
+  const errorCode =
+    findSignatureErrorCode(header) ?? findExtensionErrorCode(extension)
+  if (errorCode) throw new OutlineParseError(errorCode)
   if (extension === 'docx') throw new OutlineParseError('damagedWord')
   return 'text'
 }

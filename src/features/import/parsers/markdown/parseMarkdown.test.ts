@@ -39,6 +39,36 @@ describe('structure', () => {
       ['See Smith v. Jones, decided in 1928. It held'],
     ],
     [
+      'keeps short typed lines apart',
+      'Intent to touch\nHarmful contact',
+      ['Intent to touch', 'Harmful contact'],
+    ],
+    [
+      'joins a line that was wrapped before a name',
+      'A duty is owed only to foreseeable plaintiffs, wrote Chief Judge\nCardozo',
+      [
+        'A duty is owed only to foreseeable plaintiffs, wrote Chief Judge Cardozo',
+      ],
+    ],
+    [
+      'splits at a plain caption after a long line',
+      'Facts: P was kicked in the shin by a classmate during a lesson\nHolding: liable',
+      [
+        'Facts: P was kicked in the shin by a classmate during a lesson',
+        'Holding: liable',
+      ],
+    ],
+    [
+      'treats every spelling of a bold line as a heading',
+      '__Duty__\n- Owed\n\n***Breach***\n- Custom',
+      ['Duty', '  Owed', 'Breach', '  Custom'],
+    ],
+    [
+      'skips the table of contents of Google Docs',
+      '[**Duty\t1**](#duty)\n\n[Rescue\t2](#rescue)\n\n# Duty',
+      ['Duty'],
+    ],
+    [
       'splits at hard line breaks',
       'Facts  \nIssue\\\nHolding',
       ['Facts', 'Issue', 'Holding'],
@@ -102,6 +132,17 @@ describe('inline markup', () => {
       '[[Palsgraf]] and [[Cases/Hand|Hand]] ![[chart.png]]',
       'Palsgraf and Hand',
     ],
+    ['## **Duty** {#duty-of-care}', 'Duty'],
+    [
+      '[[Erie#Holding]]; [[York#^a1b2c3]]; [[#Hanna]]',
+      'Erie, Holding; York; Hanna',
+    ],
+    ['- [/] Duty ^duty-rule', 'Duty'],
+    [
+      'Duty (https://example.com/a) owed https://example.com/b_c.',
+      'Duty owed.',
+    ],
+    ['Element #1', 'Element #1'],
     ['> [!note] Duty', 'Duty'],
     ['Duty\0', 'Duty'],
     ['[T]he duty [sic]', '[T]he duty [sic]'],

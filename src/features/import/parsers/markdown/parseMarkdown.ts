@@ -1,6 +1,8 @@
 import MarkdownIt, { type Env, type Token } from 'markdown-it'
+import { MAX_ROW_COUNT } from '../../importLimits'
 import {
   assertEstimatedRowCount,
+  assertMatchCount,
   NON_BLANK_LINE_PATTERN,
 } from '../assertRowCount'
 import { BOLD_HEADING_RANK, isSentence } from '../boldHeadings'
@@ -18,7 +20,8 @@ import { readInlineText } from './readInlineText'
 import { removeMetadata } from './removeMetadata'
 import { splitParagraph } from './splitParagraph'
 
-const BOLD_LINE_PATTERN = /^\*\*[^*\n]+\*\*:?$/
+const BOLD_LINE_PATTERN = /^(\*{2,3}[^*]+\*{2,3}|_{2,3}[^_]+_{2,3}):?$/
+const HEADING_OR_ITEM_PATTERN = /^[ \t]*(?:[-*+]|#{1,6}) [*_]*\w/gm
 // markdown-it drops deeper content, and each list level nests two tokens.
 const MAX_TOKEN_NESTING = 250
 
@@ -48,6 +51,30 @@ function readTableRow(tokens: Token[], openIndex: number, env: Env): string {
   return joinTableCells(cells)
 }
 
+function readParagraph(
+  tokens: Token[],
+  openIndex: number,
+  listDepth: number,
+  env: Env
+): DocumentBlock[] {
+  const indentColumns = listDepth * TAB_WIDTH_COLUMNS
+  const lines = splitParagraph(tokens[openIndex + 1].content, listDepth > 0)
+  const blocks = createParagraphs(lines, indentColumns, env)
+  const [{ text }, ...otherBlocks] = blocks
+
+  if (tokens[openIndex - 1]?.type === 'list_item_open') {
+    const depth = indentColumns - TAB_WIDTH_COLUMNS
+    return [{ type: 'listItem', text, depth }, ...otherBlocks]
+  }
+  const isBoldHeading =
+    tokens[openIndex].level === 0 &&
+    BOLD_LINE_PATTERN.test(lines[0].text) &&
+    !isSentence(text)
+  return isBoldHeading
+    ? [{ type: 'boldHeading', text, depth: BOLD_HEADING_RANK }, ...otherBlocks]
+    : blocks
+}
+
 /** Returns the blocks that start at `tokens[index]`. */
 function readBlocks(
   tokens: Token[],
@@ -57,30 +84,13 @@ function readBlocks(
 ): DocumentBlock[] {
   const token = tokens[index]
   const indentColumns = listDepth * TAB_WIDTH_COLUMNS
-  const isListItemStart = tokens[index - 1]?.type === 'list_item_open'
 
   if (token.type === 'heading_open' && listDepth === 0) {
     const text = readInlineText(cleanText(tokens[index + 1].content), env)
     return [{ type: 'heading', text, depth: Number(token.tag.slice(1)) }]
   }
   if (token.type === 'heading_open' || token.type === 'paragraph_open') {
-    const lines = splitParagraph(tokens[index + 1].content, listDepth > 0)
-    const blocks = createParagraphs(lines, indentColumns, env)
-    if (isListItemStart) {
-      const depth = indentColumns - TAB_WIDTH_COLUMNS
-      blocks[0] = { type: 'listItem', text: blocks[0].text, depth }
-    } else if (
-      token.level === 0 &&
-      BOLD_LINE_PATTERN.test(lines[0].text) &&
-      !isSentence(blocks[0].text)
-    ) {
-      blocks[0] = {
-        type: 'boldHeading',
-        text: blocks[0].text,
-        depth: BOLD_HEADING_RANK,
-      }
-    }
-    return blocks
+    return readParagraph(tokens, index, listDepth, env)
   }
   if (token.type === 'fence' || token.type === 'code_block') {
     const lines = token.content.split('\n').map(parseIndentedLine)
@@ -99,6 +109,7 @@ export function parseMarkdown(markdown: string): ParsedRow[] {
   const env: Env = {}
   // CommonMark would turn NUL into a visible replacement character.
   const source = removeMetadata(markdown).replaceAll('\0', '')
+  assertMatchCount(source, HEADING_OR_ITEM_PATTERN, MAX_ROW_COUNT)
   const tokens = blockParser.parse(source, env)
 
   let listDepth = 0

@@ -1,20 +1,12 @@
 import MarkdownIt, { type Env, type Token } from 'markdown-it'
 import { cleanText } from '../cleanText'
 import { removeHtmlTags } from '../removeHtmlTags'
+import { removeExtendedSyntax } from './removeExtendedSyntax'
 
-const MARKUP_PATTERN = /[\\`*_~[<&=^]/
+const MARKUP_PATTERN = /[\\`*_~[<&=^#]|:\/\//
+const BARE_URL_PATTERN = / ?\(https?:\/\/\S+\)| ?\bhttps?:\/\/\S*[^\s.,;)]/g
 // A line with this much markup is not prose, and its tokens could exhaust memory.
 const MAX_PART_COUNT = 10_000
-
-/** Syntax that Obsidian, Notion and GitHub add to CommonMark. */
-const EXTENSION_REPLACEMENTS: [pattern: RegExp, replacement: string][] = [
-  [/^\[(?:[ xX]|![\w-]+)\][+-]?(?: |$)/, ''], // [x] task, [!note] callout
-  [/!\[\[[^[\]]*\]\]/g, ''], // ![[embedded file]]
-  [/\[\[(?:[^[\]|]*\|)?([^[\]|]*)\]\]/g, '$1'], // [[page|alias]]
-  [/^\[\^[\w-]+\]:|\[\^[\w-]+\]/g, ''], // [^1] footnote
-  [/==([^\s=][^=]*)==/g, '$1'], // ==highlight==
-  [/ \^[a-z\d]{6}$/, ''], // ^block identifier
-]
 
 const inlineParser = new MarkdownIt({ html: true })
 // Links are never opened, and a refused one would stay in the text as markup.
@@ -26,7 +18,7 @@ function readToken(token: Token, previousToken: Token | undefined): string {
       const isUrl =
         previousToken?.type === 'link_open' &&
         previousToken.markup === 'autolink'
-      return isUrl ? '' : token.content
+      return isUrl ? '' : token.content.replace(BARE_URL_PATTERN, '')
     }
     case 'code_inline':
       return token.content
@@ -42,10 +34,7 @@ export function readInlineText(line: string, env: Env): string {
   const partCount = line.split(MARKUP_PATTERN, MAX_PART_COUNT).length
   if (partCount <= 1 || partCount === MAX_PART_COUNT) return line
 
-  const commonMark = EXTENSION_REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    line
-  )
+  const commonMark = removeExtendedSyntax(line)
   const tokens = inlineParser.parseInline(commonMark, env)[0].children ?? []
   return cleanText(
     tokens.map((token, index) => readToken(token, tokens[index - 1])).join('')

@@ -5,9 +5,7 @@ import {
   parseIndentedLine,
 } from '../text/parseIndentedLine'
 import { parseLabel } from '../text/parseLabel'
-
-// As in the "**Facts:**" and "**Holding**:" lines of a case brief.
-const BOLD_CAPTION_PATTERN = /^\*\*[^*]+(:\*\*|\*\*:)/
+import { isWrappedLine } from './isWrappedLine'
 
 function hasHardBreak(sourceLine: string): boolean {
   return sourceLine.endsWith('  ') || sourceLine.endsWith('\\')
@@ -35,12 +33,14 @@ export function splitParagraph(
     const label = parseLabel(line.text)
     hasOpenList ||=
       label !== undefined && (index === 0 || label.numerals[0].ordinal === 1)
-    const hasMarker =
+    const startsRow =
+      index === 0 ||
       (label && hasOpenList) ||
       hasBullet(line.text) ||
-      BOLD_CAPTION_PATTERN.test(line.text)
+      hasHardBreak(sourceLines[index - 1]) ||
+      !isWrappedLine(line.text, lines[index - 1].text)
 
-    if (index === 0 || hasMarker || hasHardBreak(sourceLines[index - 1])) {
+    if (startsRow) {
       rows.push(line)
     } else if (line.text) {
       const row = rows[rows.length - 1]

@@ -1,5 +1,7 @@
 import { XMLValidator } from 'fast-xml-parser'
-import { createXmlError } from './createXmlError'
+import { createTruncationError, createXmlError } from './xmlErrors'
+
+const ROOT_END_PATTERN = /<\/opml\s*>|<opml[^<>]*\/>/
 
 /** Simplifies `xml` for validation without changing its line numbers. */
 function simplifyXml(xml: string): string {
@@ -15,6 +17,9 @@ function simplifyXml(xml: string): string {
 }
 
 export function assertWellFormedXml(xml: string): void {
+  // The validator would read a truncated file whole and then report line 1.
+  if (!ROOT_END_PATTERN.test(xml)) throw createTruncationError(xml)
+
   const validation = XMLValidator.validate(simplifyXml(xml))
   if (validation !== true) throw createXmlError(xml, validation.err)
 }

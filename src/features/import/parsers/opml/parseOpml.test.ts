@@ -36,6 +36,16 @@ describe('rows', () => {
       'B &lt;PL and a &lt;b or c&gt; d',
       'B <PL and a <b or c> d',
     ],
+    ['nested emphasis', '**_Hanna_** and ***York***', 'Hanna and York'],
+    ['italics and code', '*Erie* and `Rule 4`', 'Erie and Rule 4'],
+    ['an emphasized formula', '**B = PL**', 'B = PL'],
+    [
+      'a link with parentheses',
+      '[Erie](https://example.com/Erie_(case))',
+      'Erie',
+    ],
+    ['asterisks that are not emphasis', 'P*L*2 at *3, *4', 'P*L*2 at *3, *4'],
+    ['blanks', '598 U.S. ___, ___ (2023)', '598 U.S. ___, ___ (2023)'],
     ['a line break', 'Duty&#10;of care', 'Duty of care'],
   ])('reads %s', async (_, attribute, expectedText) => {
     const opml = buildOpml(`<outline text="${attribute}"/>`)

@@ -16,10 +16,10 @@ import {
   type XmlNode,
 } from '../xmlNodes'
 import { assertWellFormedXml } from './assertWellFormedXml'
-import { createXmlError } from './createXmlError'
 import { removeFormatting } from './removeFormatting'
+import { createXmlError } from './xmlErrors'
 
-const OUTLINE_TAG_PATTERN = /<outline/g
+const OPENING_TAG_PATTERN = /<[a-z]/gi
 
 function parseXml(xml: string): XmlNode[] {
   assertWellFormedXml(xml)
@@ -47,7 +47,7 @@ function appendRows(
   rows: ParsedRow[],
   parent: XmlNode | undefined,
   level: number
-) {
+): void {
   for (const outline of findChildren(parent, 'outline')) {
     const text = removeFormatting(getAttribute(outline, 'text') ?? '')
     if (text) rows.push({ text, level })
@@ -65,7 +65,7 @@ export function parseOpml(xml: string): { title: string; rows: ParsedRow[] } {
   if (!/\S/.test(xml)) throw new OutlineParseError('empty')
   if (!xml.includes('<opml')) throw new OutlineParseError('notOpml')
 
-  assertEstimatedRowCount(xml, OUTLINE_TAG_PATTERN)
+  assertEstimatedRowCount(xml, OPENING_TAG_PATTERN)
   const root = parseXml(xml).find((node) => 'opml' in node)
   if (!root) throw new OutlineParseError('notOpml')
 

@@ -1,6 +1,7 @@
 import { windows1252toString } from '@exodus/bytes/single-byte.js'
 import { cleanText } from '../cleanText'
 import { removeHtmlTags } from '../removeHtmlTags'
+import { removeMarkdown } from './removeMarkdown'
 
 const HTML_ENTITY_PATTERN = /&(?:amp|lt|gt|quot|apos|#39|nbsp);/g
 const HTML_ENTITIES: Record<string, string> = {
@@ -12,10 +13,8 @@ const HTML_ENTITIES: Record<string, string> = {
   '&#39;': "'",
   '&nbsp;': ' ',
 }
-const MARKDOWN_EMPHASIS_PATTERN = /(\*\*|__|==|~~)([^\s*_=~][^*_=~]*)\1/g
-const MARKDOWN_LINK_PATTERN = /!?\[([^[\]]*)\]\(https?:[^\s()]*\)/g
 const C1_CONTROL_PATTERN = /[\u0080-\u009f]/g
-const FORMATTING_PATTERN = /[<*_=~[\u0080-\u009f]|&\S/
+const FORMATTING_PATTERN = /[<*_=~`[\u0080-\u009f]|&\S/
 
 /** As in HTML, a reference such as &#146; means a Windows-1252 character. */
 function decodeC1Control(character: string): string {
@@ -28,11 +27,8 @@ function decodeC1Control(character: string): string {
  */
 export function removeFormatting(value: string): string {
   if (!FORMATTING_PATTERN.test(value)) return cleanText(value)
-  return cleanText(
-    removeHtmlTags(value)
-      .replace(HTML_ENTITY_PATTERN, (entity) => HTML_ENTITIES[entity])
-      .replace(MARKDOWN_LINK_PATTERN, '$1')
-      .replace(MARKDOWN_EMPHASIS_PATTERN, '$2')
-      .replace(C1_CONTROL_PATTERN, decodeC1Control)
-  )
+  const text = removeHtmlTags(value)
+    .replace(HTML_ENTITY_PATTERN, (entity) => HTML_ENTITIES[entity])
+    .replace(C1_CONTROL_PATTERN, decodeC1Control)
+  return cleanText(removeMarkdown(text))
 }

@@ -23,6 +23,11 @@ describe('indentation', () => {
       ['Torts', 'Duty', '  Breach'],
     ],
     [
+      'keeps right-aligned numerals at one level',
+      'III. Duty\n IV. Breach\n     A. Custom\n  V. Harm',
+      ['Duty', 'Breach', '  Custom', 'Harm'],
+    ],
+    [
       'prefers indentation to numbering',
       'I. Torts\nA. Duty\n\t1. Breach',
       ['Torts', 'Duty', '  Breach'],

@@ -2,6 +2,7 @@ import { assertRowCount } from '../assertRowCount'
 import { calculateLevels } from '../calculateLevels'
 import type { ParsedRow } from '../ParsedOutline'
 import { isBlankLine } from './bullets'
+import { getAlignedIndents } from './getAlignedIndents'
 import {
   INDENT_TOLERANCE_COLUMNS,
   type IndentedLine,
@@ -24,7 +25,7 @@ function readLines(text: string): IndentedLine[] {
 /** Nests lines by indentation or, in a file that has none, by their labels. */
 export function parsePlainText(text: string): ParsedRow[] {
   const lines = readLines(text)
-  const indents = lines.map(({ indentColumns }) => indentColumns)
+  const indents = getAlignedIndents(lines)
   const levels = calculateLevels(indents, INDENT_TOLERANCE_COLUMNS)
   const hasIndentation = levels.some((level) => level > 0)
 

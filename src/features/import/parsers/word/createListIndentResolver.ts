@@ -4,7 +4,7 @@ import {
   parseInteger,
   readParagraphProperties,
 } from './paragraphProperties'
-import { INDENT_TOLERANCE_TWIPS, TAB_WIDTH_TWIPS } from './wordIndents'
+import { MIN_CHILD_OFFSET_TWIPS, TAB_WIDTH_TWIPS } from './wordIndents'
 
 export type ListIndentResolver = (
   listId: number,
@@ -67,7 +67,7 @@ export function createListIndentResolver(
       ownIndentTwips ??
         definedIndents.get(key) ??
         (listLevel + 1) * TAB_WIDTH_TWIPS,
-      parentIndent + 2 * INDENT_TOLERANCE_TWIPS
+      parentIndent + MIN_CHILD_OFFSET_TWIPS
     )
     latestIndents.set(key, indent)
     return indent

@@ -5,18 +5,14 @@ import {
 } from '../boldHeadings'
 import type { DocumentBlock } from '../nestDocumentBlocks'
 import { hasBullet } from '../text/bullets'
-import {
-  INDENT_TOLERANCE_COLUMNS,
-  parseIndentedLine,
-  TAB_WIDTH_COLUMNS,
-} from '../text/parseIndentedLine'
+import { parseIndentedLine } from '../text/parseIndentedLine'
 import { parseLabel } from '../text/parseLabel'
 import { findChild, type XmlNode } from '../xmlNodes'
 import type { ListIndentResolver } from './createListIndentResolver'
 import type { StyleResolver } from './createStyleResolver'
 import { getChildValue, readParagraphProperties } from './paragraphProperties'
-import type { TextRun } from './readParagraphContent'
-import { TAB_WIDTH_TWIPS } from './wordIndents'
+import { joinRuns, type TextRun } from './readParagraphContent'
+import { convertColumnsToTwips } from './wordIndents'
 
 export type WordFormatting = {
   resolveStyle: StyleResolver
@@ -24,13 +20,17 @@ export type WordFormatting = {
 }
 
 const BODY_OUTLINE_LEVEL = 9
-const COLUMN_WIDTH_TWIPS = TAB_WIDTH_TWIPS / TAB_WIDTH_COLUMNS
 
-function isBoldHeading(text: string, runs: TextRun[]): boolean {
+function isBoldHeading(
+  text: string,
+  runs: TextRun[],
+  isBold: (run: TextRun) => boolean
+): boolean {
   const wordRuns = runs.filter((run) => /\w/.test(run.text))
-  if (!wordRuns[0]?.isBold || hasBullet(text)) return false
+  if (wordRuns.length === 0 || !isBold(wordRuns[0]) || hasBullet(text))
+    return false
   if (parseLabel(text)) return true
-  return !isSentence(text) && wordRuns.every(({ isBold }) => isBold)
+  return !isSentence(text) && wordRuns.every(isBold)
 }
 
 /** Returns undefined for an empty paragraph or a table of contents entry. */
@@ -42,7 +42,7 @@ export function createParagraphBlock(
   const style = resolveStyle(
     getChildValue(findChild(paragraph, 'w:pPr'), 'w:pStyle')
   )
-  const line = runs.map((run) => run.text).join('')
+  const line = joinRuns(runs)
   const { text, indentColumns } = parseIndentedLine(line.replace(/^\n+/, ''))
   if (!text || style.isTableOfContents) return undefined
 
@@ -69,12 +69,13 @@ export function createParagraphBlock(
     firstLineIndentTwips = 0,
     alignment,
   } = properties
-  const typedIndentTwips =
-    indentColumns > INDENT_TOLERANCE_COLUMNS
-      ? indentColumns * COLUMN_WIDTH_TWIPS
-      : 0
-  const indentTwips = leftIndentTwips + firstLineIndentTwips + typedIndentTwips
-  if (indentTwips <= 0 && isBoldHeading(text, runs)) {
+  const indentTwips =
+    leftIndentTwips +
+    firstLineIndentTwips +
+    convertColumnsToTwips(indentColumns)
+  const isBold = (run: TextRun): boolean =>
+    run.isBold ?? resolveStyle(run.styleId).isBold ?? style.isBold ?? false
+  if (indentTwips <= 0 && isBoldHeading(text, runs, isBold)) {
     const depth =
       alignment === 'center' ? CENTERED_HEADING_RANK : BOLD_HEADING_RANK
     return { type: 'boldHeading', text, depth }

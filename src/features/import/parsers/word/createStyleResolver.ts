@@ -4,12 +4,14 @@ import {
   type ParagraphProperties,
   readParagraphProperties,
 } from './paragraphProperties'
+import { readRunFlag } from './readRunFlag'
 
-export type ParagraphStyle = ParagraphProperties & {
+type WordStyle = ParagraphProperties & {
+  isBold?: boolean
   isTableOfContents?: boolean
 }
 
-export type StyleResolver = (styleId: string | undefined) => ParagraphStyle
+export type StyleResolver = (styleId: string | undefined) => WordStyle
 
 // Style IDs are localized, but the names of built-in styles are always English.
 const HEADING_NAME_PATTERN = /^heading ?([1-9])$/i
@@ -25,21 +27,23 @@ export function createStyleResolver(
       node,
     ])
   )
-  const stylesById = new Map<string, ParagraphStyle>()
+  const stylesById = new Map<string, WordStyle>()
 
-  function readStyle(styleId: string): ParagraphStyle {
+  function readStyle(styleId: string): WordStyle {
     const node = nodesById.get(styleId)
     const name = getChildValue(node, 'w:name') ?? styleId
     const heading = HEADING_NAME_PATTERN.exec(name)
+    const baseStyle = resolveStyle(getChildValue(node, 'w:basedOn'))
     return {
-      ...resolveStyle(getChildValue(node, 'w:basedOn')),
+      ...baseStyle,
       ...(node && readParagraphProperties(node)),
       ...(heading && { outlineLevel: Number(heading[1]) - 1 }),
+      isBold: readRunFlag(node, 'w:b') ?? baseStyle.isBold,
       isTableOfContents: TABLE_OF_CONTENTS_NAME_PATTERN.test(name),
     }
   }
 
-  function resolveStyle(styleId: string | undefined): ParagraphStyle {
+  function resolveStyle(styleId: string | undefined): WordStyle {
     if (styleId === undefined) return {}
     const cachedStyle = stylesById.get(styleId)
     if (cachedStyle) return cachedStyle

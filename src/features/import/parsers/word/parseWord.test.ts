@@ -2,6 +2,8 @@ import {
   buildBoldParagraph,
   buildListItem,
   buildParagraph,
+  buildParagraphFromRuns,
+  buildRun,
   buildStyledParagraph,
   buildWordFile,
 } from '../../../../../test/import/buildWordFile'
@@ -71,6 +73,19 @@ describe('headings', () => {
       buildBoldParagraph('Torts', '<w:jc w:val="center"/>'),
       buildBoldParagraph('Duty'),
     ])
+
+    expect(await parseToLines('Torts.docx', bytes)).toEqual(['Torts', '  Duty'])
+  })
+
+  it.each([
+    ['paragraph', buildStyledParagraph('Torts', 'Topic')],
+    [
+      'character',
+      buildParagraphFromRuns([buildRun('Torts', '<w:rStyle w:val="Topic"/>')]),
+    ],
+  ])('can be bold through a %s style', async (_, heading) => {
+    const styles = '<w:style w:styleId="Topic"><w:rPr><w:b/></w:rPr></w:style>'
+    const bytes = buildWordFile([heading, buildParagraph('Duty')], { styles })
 
     expect(await parseToLines('Torts.docx', bytes)).toEqual(['Torts', '  Duty'])
   })
@@ -151,4 +166,45 @@ describe('indents', () => {
 
     expect(await parseToLines('Torts.docx', bytes)).toEqual(['Duty', '  Owed'])
   })
+})
+
+describe('line breaks', () => {
+  it.each([
+    [
+      'separate the items of a typed list',
+      buildParagraph('Elements:\n\ta. duty\n\tb. breach'),
+      ['Elements:', '  duty', '  breach'],
+    ],
+    [
+      'put the later lines of a list item under it',
+      buildListItem('Palsgraf\nHolding: no duty', 0),
+      ['Palsgraf', '  Holding: no duty'],
+    ],
+    [
+      'do not split a sentence',
+      buildParagraph('Vosburg\nv. Putney was\na battery'),
+      ['Vosburg v. Putney was a battery'],
+    ],
+    [
+      'do not split a heading',
+      buildStyledParagraph('Part One\nTorts', 'Heading1'),
+      ['Part One Torts'],
+    ],
+  ])('%s', async (_, paragraph, expectedLines) => {
+    const bytes = buildWordFile([
+      paragraph.replaceAll('\n', '</w:t><w:br/><w:t>'),
+    ])
+
+    expect(await parseToLines('Torts.docx', bytes)).toEqual(expectedLines)
+  })
+})
+
+it('keeps the bar of a fraction in an equation', async () => {
+  const fraction = `<m:oMath><m:f><m:num><m:r><m:t>1</m:t></m:r></m:num>
+    <m:den><m:r><m:t>3</m:t></m:r></m:den></m:f></m:oMath>`
+  const bytes = buildWordFile([
+    buildParagraphFromRuns([buildRun('Spouse takes '), fraction]),
+  ])
+
+  expect(await parseToLines('Torts.docx', bytes)).toEqual(['Spouse takes 1/3'])
 })

@@ -13,8 +13,9 @@ import {
 import { createStyleResolver } from './createStyleResolver'
 import { alignCell, flattenTableRow, indentBlocks } from './flattenTableRow'
 import { getChildValue } from './paragraphProperties'
-import { readParagraphContent } from './readParagraphContent'
+import { joinRuns, readParagraphContent } from './readParagraphContent'
 import { readWordParts } from './readWordParts'
+import { splitAtLineBreaks } from './splitAtLineBreaks'
 import { INDENT_TOLERANCE_TWIPS } from './wordIndents'
 
 const WRAPPER_TAGS = new Set([
@@ -68,7 +69,10 @@ function readBlocks(
     const block = createParagraphBlock(node, runs, formatting)
     if (block) {
       const indentTwips = isHeading(block) ? 0 : block.depth
-      groups.push(indentBlocks(pendingGroups.flat(), indentTwips), [block])
+      const lines = isHeading(block)
+        ? [block]
+        : splitAtLineBreaks(block, joinRuns(runs))
+      groups.push(indentBlocks(pendingGroups.flat(), indentTwips), lines)
       pendingGroups = []
     }
     for (const textBox of textBoxes) {

@@ -6,8 +6,10 @@ import {
   getTextContent,
   type XmlNode,
 } from '../xmlNodes'
+import { getChildValue } from './paragraphProperties'
+import { readRunFlag } from './readRunFlag'
 
-export type TextRun = { text: string; isBold: boolean }
+export type TextRun = { text: string; isBold?: boolean; styleId?: string }
 
 export type ParagraphContent = { runs: TextRun[]; textBoxes: XmlNode[] }
 
@@ -26,14 +28,13 @@ const CHARACTERS_BY_TAG = new Map([
   ['w:cr', '\n'],
   ['w:noBreakHyphen', '-'],
 ])
+// An equation stores a denominator or an exponent without its operator.
+const OPERATORS_BY_TAG = new Map([
+  ['m:den', '/'],
+  ['m:sup', '^'],
+])
 const SYMBOL_FONT_OFFSET = 0xf000
 const FIRST_WINGDINGS_ARROW = 0xf0df
-
-function isPropertyEnabled(run: XmlNode, tagName: string): boolean {
-  const property = findChild(findChild(run, 'w:rPr'), tagName)
-  if (!property) return false
-  return !/^(0|false|off)$/.test(getAttribute(property, 'w:val') ?? '')
-}
 
 /** Returns the character that cleanText translates, or '' for a pictogram. */
 function readSymbol(symbol: XmlNode): string {
@@ -52,20 +53,31 @@ function readText(node: XmlNode, tagName: string): string | undefined {
   return tagName === 'w:sym' ? readSymbol(node) : CHARACTERS_BY_TAG.get(tagName)
 }
 
+function createRun(run: XmlNode, text: string): TextRun {
+  const styleId = getChildValue(findChild(run, 'w:rPr'), 'w:rStyle')
+  return { text, isBold: readRunFlag(run, 'w:b'), styleId }
+}
+
+export function joinRuns(runs: TextRun[]): string {
+  return runs.map(({ text }) => text).join('')
+}
+
 /** Collects the visible text of a paragraph, and the text boxes anchored in it. */
 export function readParagraphContent(paragraph: XmlNode): ParagraphContent {
   const content: ParagraphContent = { runs: [], textBoxes: [] }
 
-  function visitChildren(parent: XmlNode) {
-    if (isPropertyEnabled(parent, 'w:vanish')) return
+  function visitChildren(parent: XmlNode): void {
+    if (readRunFlag(parent, 'w:vanish')) return
     for (const node of getChildren(parent)) {
       const tagName = getTagName(node)
       const text = readText(node, tagName)
       if (text !== undefined) {
-        content.runs.push({ text, isBold: isPropertyEnabled(parent, 'w:b') })
+        content.runs.push(createRun(parent, text))
       } else if (tagName === 'w:txbxContent') {
         content.textBoxes.push(node)
       } else if (!SKIPPED_TAGS.has(tagName)) {
+        const operator = OPERATORS_BY_TAG.get(tagName)
+        if (operator) content.runs.push({ text: operator })
         visitChildren(node)
       }
     }
