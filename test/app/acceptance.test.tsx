@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { createFakeServices } from '../fakes/createFakeServices'
 import { TORTS_LINES } from '../support/outlines'
 import { openOutline, renderApp, renderOutline } from '../support/renderApp'
+import { getRowElements } from '../support/screenQueries'
 import {
   dragSlider,
   listenToUtterances,
@@ -16,12 +17,10 @@ const TWO_OUTLINES = { Torts: TORTS_LINES, Contracts: ['Offer', 'Acceptance'] }
 
 /** Returns each rendered row as its one-based level and its text. */
 function getRenderedTree() {
-  return screen
-    .getAllByTestId(/^row-\d+$/)
-    .map(({ props }) => [
-      Number(/\d+/.exec(props.accessibilityHint)),
-      props.accessibilityLabel,
-    ])
+  return getRowElements().map(({ props }) => [
+    Number(/\d+/.exec(props.accessibilityHint)),
+    props.accessibilityLabel,
+  ])
 }
 
 describe('importing a text file with three levels', () => {
@@ -171,11 +170,11 @@ describe('listening', () => {
     await pressButtons('Options for Offer', 'Loop this section')
     await listenToUtterances(services, 9)
 
-    const lap = ['Offer', 'Intent', 'Terms']
+    const iteration = ['Offer', 'Intent', 'Terms']
     expect(services.speechEngine.spokenTexts).toEqual([
-      ...lap,
-      ...lap,
-      ...lap,
+      ...iteration,
+      ...iteration,
+      ...iteration,
       'Offer',
     ])
   })

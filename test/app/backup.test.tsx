@@ -4,6 +4,7 @@ import type { FakeServices } from '../fakes/createFakeServices'
 import { createIncomingFile } from '../fakes/FakeFileTransfer'
 import { createPopulatedApp } from '../support/createPopulatedApp'
 import { renderApp } from '../support/renderApp'
+import { getButton } from '../support/screenQueries'
 import { pressButtons, pressControl, swipeRow } from '../support/userActions'
 
 async function chooseBackup({ fileTransfer }: FakeServices, text: string) {
@@ -28,7 +29,7 @@ it('restores the outlines of another phone', async () => {
 
   await pressButtons('Restore', 'Go to Library', 'Contracts')
 
-  expect(screen.getByRole('button', { name: 'Offer, excluded' })).toBeVisible()
+  expect(getButton('Offer, excluded')).toBeVisible()
 })
 
 it('changes nothing when the user leaves the preview', async () => {
@@ -74,9 +75,7 @@ describe('a backup over the quota', () => {
   it('locks the restored outline that was played least recently', async () => {
     await pressButtons('Restore', 'Go to Library')
 
-    expect(screen.getByRole('button', { name: /Locked/ })).toHaveTextContent(
-      /Contracts/
-    )
+    expect(getButton(/Locked/)).toHaveTextContent(/Contracts/)
   })
 
   it('offers the Paywall', async () => {

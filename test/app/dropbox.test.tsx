@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native'
 import { CloudFolderError } from '@/services/CloudFolder'
-import { createDropboxFixture } from '../support/createDropboxFixture'
+import {
+  createDropboxFixture,
+  THREE_FILES,
+  TORTS_FILE,
+} from '../support/createDropboxFixture'
 import { renderApp, restartApp } from '../support/renderApp'
+import { getButton } from '../support/screenQueries'
 import { pressButtons, runAndSettle } from '../support/userActions'
 
 async function openConnectedDropbox(
-  files: Record<string, string> = { '/Torts.txt': 'Duty\nBreach' }
+  files: Record<string, string> = TORTS_FILE
 ) {
   const { services } = await createDropboxFixture(files)
   await renderApp({ services })
@@ -14,10 +19,7 @@ async function openConnectedDropbox(
 }
 
 function expectFileStatus(fileName: string, statusText: string) {
-  expect(screen.getByRole('button', { name: fileName })).toHaveTextContent(
-    statusText,
-    { exact: false }
-  )
+  expect(getButton(fileName)).toHaveTextContent(statusText, { exact: false })
 }
 
 describe('before connecting', () => {
@@ -37,7 +39,7 @@ describe('before connecting', () => {
 
     await pressButtons('Dropbox', 'Connect')
 
-    expect(screen.getByRole('button', { name: 'Connecting…' })).toBeDisabled()
+    expect(getButton('Connecting…')).toBeDisabled()
   })
 
   it.each([
@@ -105,7 +107,7 @@ describe('when connected', () => {
 
     await pressButtons('Dropbox', 'Reconnect')
 
-    expect(screen.getByRole('button', { name: 'Sync now' })).toBeEnabled()
+    expect(getButton('Sync now')).toBeEnabled()
   })
 
   it('offers to connect again after Disconnect', async () => {
@@ -113,7 +115,7 @@ describe('when connected', () => {
 
     await pressButtons('Disconnect')
 
-    expect(screen.getByRole('button', { name: 'Connect' })).toBeVisible()
+    expect(getButton('Connect')).toBeVisible()
   })
 })
 
@@ -125,7 +127,7 @@ describe('a file', () => {
 
     await pressButtons('Sync now')
 
-    expect(screen.getByRole('button', { name: 'Syncing…' })).toBeBusy()
+    expect(getButton('Syncing…')).toBeBusy()
     expectFileStatus('Torts.txt', 'Waiting to sync')
   })
 
@@ -160,11 +162,7 @@ describe('a file', () => {
   })
 
   it('that is skipped for the quota leads through the Paywall to its import', async () => {
-    await openConnectedDropbox({
-      '/A.txt': 'Duty',
-      '/B.txt': 'Offer',
-      '/C.txt': 'Hearsay',
-    })
+    await openConnectedDropbox(THREE_FILES)
 
     await pressButtons('Skipped – limit reached', /^Buy/, 'Continue')
 

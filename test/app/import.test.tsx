@@ -5,13 +5,14 @@ import { createDeferred } from '../support/createDeferred'
 import { describeLibrary } from '../support/libraryContent'
 import { createNumberedLines } from '../support/outlines'
 import { renderApp, renderOutline } from '../support/renderApp'
+import { getButton } from '../support/screenQueries'
 import { startFeatures } from '../support/startFeatures'
 import {
   pickFile,
   pressButtons,
   runAndSettle,
+  submitTitle,
   swipeRow,
-  typeText,
 } from '../support/userActions'
 
 function shareFile(
@@ -52,8 +53,8 @@ describe('the preview', () => {
     await pickFile(await renderApp(), 'final_v2.txt', 'Duty')
 
     await pressButtons('Rename outline')
-    await typeText('Title', 'Torts')
-    await pressButtons('Rename', 'Save')
+    await submitTitle('Torts')
+    await pressButtons('Save')
 
     expect(screen.getByRole('header', { name: 'Torts' })).toBeVisible()
   })
@@ -167,8 +168,7 @@ describe('the share action', () => {
     const services = await renderApp()
     await shareFile(services, 'Torts.txt', 'Duty')
     await pressButtons('Rename outline')
-    await typeText('Title', 'Negligence')
-    await pressButtons('Rename')
+    await submitTitle('Negligence')
 
     await shareFile(services, 'Contracts.txt', 'Offer')
     await pressButtons('Save')
@@ -218,6 +218,6 @@ describe('a file with the name of an earlier import', () => {
 
     await pressButtons('Replace')
 
-    expect(screen.getByRole('button', { name: 'Damages' })).toBeVisible()
+    expect(getButton('Damages')).toBeVisible()
   })
 })

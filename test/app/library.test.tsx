@@ -1,18 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { TORTS_LINES } from '../support/outlines'
-import { performAccessibilityAction } from '../support/performAccessibilityAction'
 import { renderApp, renderOutline, restartApp } from '../support/renderApp'
+import { getButton } from '../support/screenQueries'
 import {
   listenToUtterances,
+  performAccessibilityAction,
   pressButtons,
   runAndSettle,
+  submitTitle,
   swipeElement,
   swipeRow,
-  typeText,
 } from '../support/userActions'
 
 const renderLibrary = () => renderApp({ outlines: { Torts: TORTS_LINES } })
-const getListItem = () => screen.getByRole('button', { name: 'Torts' })
+const getListItem = () => getButton('Torts')
 
 it('shows the source, the row count and the time of the playable rows', async () => {
   const tenMinuteRow = 'a'.repeat(9000)
@@ -69,14 +70,13 @@ describe('a long press on an outline', () => {
   async function renameOutline(title: string) {
     await renderLibrary()
     await runAndSettle(() => fireEvent(getListItem(), 'longPress'))
-    await typeText('Title', title)
-    await pressButtons('Rename')
+    await submitTitle(title)
   }
 
   it('renames it', async () => {
     await renameOutline('Torts II')
 
-    expect(screen.getByRole('button', { name: 'Torts II' })).toBeVisible()
+    expect(getButton('Torts II')).toBeVisible()
   })
 
   it.each([
@@ -98,19 +98,24 @@ describe('after listening and a restart', () => {
     return restartApp(services)
   }
 
-  it('shows the position without reading any rows', async () => {
-    const { database } = await restartAfterRow('Hand formula')
+  it('shows the position', async () => {
+    await restartAfterRow('Hand formula')
 
     expect(screen.getByText('Row 8')).toBeVisible()
+  })
+
+  it('reads no rows', async () => {
+    const { database } = await restartAfterRow('Hand formula')
+
     expect(database.executedSql.join()).not.toContain('outlineRows')
   })
 
   it('shows the section and the time left under "Continue listening"', async () => {
     await restartAfterRow('Hand formula')
 
-    expect(
-      screen.getByRole('button', { name: 'Continue listening' })
-    ).toHaveTextContent(/Negligence › Breach · 1 min left/)
+    expect(getButton('Continue listening')).toHaveTextContent(
+      /Negligence › Breach · 1 min left/
+    )
   })
 
   it('continues from the saved row', async () => {

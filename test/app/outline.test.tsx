@@ -3,24 +3,21 @@ import { ScrollView } from 'react-native'
 import * as rowTextModule from '@/screens/shared/RowText'
 import type { FakeServices } from '../fakes/createFakeServices'
 import { createNumberedLines } from '../support/outlines'
-import { performAccessibilityAction } from '../support/performAccessibilityAction'
 import { openOutline, renderOutline, restartApp } from '../support/renderApp'
+import { getButton, getRowElements } from '../support/screenQueries'
 import {
   listenToUtterances,
+  performAccessibilityAction,
   pressButtons,
   runAndSettle,
+  submitTitle,
   swipeRow,
-  typeText,
 } from '../support/userActions'
 
 const LINES = ['Offer', '\tIntent', '\tTerms', 'Remedies', '\tDamages']
 
-const getButton = (name: string) => screen.getByRole('button', { name })
-
 function getRowLabels(): string[] {
-  return screen
-    .getAllByTestId(/^row-\d+$/)
-    .map(({ props }) => props.accessibilityLabel)
+  return getRowElements().map(({ props }) => props.accessibilityLabel)
 }
 
 function dragList() {
@@ -122,8 +119,7 @@ describe('the outline menu', () => {
 
   it('renames the outline', async () => {
     await pressButtons('Outline options', 'Rename')
-    await typeText('Title', 'Contracts')
-    await pressButtons('Rename')
+    await submitTitle('Contracts')
 
     expect(screen.getByRole('header', { name: 'Contracts' })).toBeVisible()
   })

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { createFakeServices } from '../fakes/createFakeServices'
 import { renderApp } from '../support/renderApp'
+import { getButton } from '../support/screenQueries'
 import {
   pickFile,
   pressButtons,
@@ -87,7 +88,7 @@ describe('a purchase', () => {
 
     await pressButtons(/^Buy/)
 
-    expect(screen.getByRole('button', { name: /^Buy/ })).toBeDisabled()
+    expect(getButton(/^Buy/)).toBeDisabled()
   })
 
   it.each([
@@ -162,7 +163,7 @@ describe('an import that opened the Paywall', () => {
 
       await pressButtons(/^Buy/, buttonName)
 
-      expect(screen.getByRole('button', { name: 'Hearsay' })).toBeVisible()
+      expect(getButton('Hearsay')).toBeVisible()
     }
   )
 
@@ -172,7 +173,7 @@ describe('an import that opened the Paywall', () => {
 
     await pressButtons('Restore purchases', 'Continue')
 
-    expect(screen.getByRole('button', { name: 'Hearsay' })).toBeVisible()
+    expect(getButton('Hearsay')).toBeVisible()
   })
 })
 

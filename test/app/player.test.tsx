@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native'
-import { performAccessibilityAction } from '../support/performAccessibilityAction'
-import { renderOutline } from '../support/renderApp'
-import { renderPlayer } from '../support/renderPlayer'
+import { renderOutline, renderPlayer } from '../support/renderApp'
+import { getSlider } from '../support/screenQueries'
 import {
   dragSlider,
   listenToUtterances,
+  performAccessibilityAction,
   pressButtons,
   runAndSettle,
 } from '../support/userActions'
-
-const getSlider = (name: string) => screen.getByRole('adjustable', { name })
 
 it('shows the row with its breadcrumb, position and time left', async () => {
   await renderPlayer('Custom')
@@ -162,12 +160,27 @@ describe('a speech failure', () => {
   })
 })
 
-it('offers to install a missing speech engine', async () => {
-  const { speechEngine } = await renderOutline()
-  speechEngine.isInstalled = false
+describe('a missing speech engine', () => {
+  async function playWithoutEngine() {
+    const { speechEngine } = await renderOutline()
+    speechEngine.isInstalled = false
+    await pressButtons('Custom')
+    return speechEngine
+  }
 
-  await pressButtons('Custom', /^Install/)
+  it('is reported until it is installed', async () => {
+    await playWithoutEngine()
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/has no speech engine/)
-  expect(speechEngine.installRequestCount).toBe(1)
+    await pressButtons(/^Install/)
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/has no speech engine/)
+  })
+
+  it('can be installed from the message', async () => {
+    const speechEngine = await playWithoutEngine()
+
+    await pressButtons(/^Install/)
+
+    expect(speechEngine.installRequestCount).toBe(1)
+  })
 })

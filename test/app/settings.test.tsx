@@ -188,3 +188,15 @@ describe('About', () => {
     expect(screen.getByText(/SIL OPEN FONT LICENSE/)).toBeOnTheScreen()
   })
 })
+
+it('leads from Settings to the battery setting that stops background speech', async () => {
+  const { device } = await renderApp()
+
+  await pressButtons(
+    'Settings',
+    'Listening with the screen off',
+    /^Open .*settings/
+  )
+
+  expect(device.openAppSettings).toHaveBeenCalled()
+})

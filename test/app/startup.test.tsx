@@ -7,6 +7,7 @@ import {
   renderOutline,
   restartApp,
 } from '../support/renderApp'
+import { getButton } from '../support/screenQueries'
 import { listenToUtterances, pressButtons } from '../support/userActions'
 
 const outlines = { Torts: TORTS_LINES }
@@ -37,7 +38,7 @@ describe('a database that will not open', () => {
     database.isUnreadable = false
     await pressButtons('Try again')
 
-    expect(screen.getByRole('button', { name: 'Torts' })).toBeVisible()
+    expect(getButton('Torts')).toBeVisible()
   })
 })
 
@@ -93,16 +94,4 @@ it('finds the same playback when the React root is mounted again', async () => {
 
   expect(screen.getByText('Breach · Row 8 of 12')).toBeVisible()
   expect(services.speechEngine.spokenTexts).toEqual(['Hand formula', 'Custom'])
-})
-
-it('leads from Settings to the battery setting that stops background speech', async () => {
-  const { device } = await renderApp()
-
-  await pressButtons(
-    'Settings',
-    'Listening with the screen off',
-    /^Open .*settings/
-  )
-
-  expect(device.openAppSettings).toHaveBeenCalled()
 })

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { renderPlayer } from '../support/renderPlayer'
+import { renderPlayer } from '../support/renderApp'
+import { getButton } from '../support/screenQueries'
 import {
   listenToUtterances,
   pressButtons,
@@ -40,9 +41,7 @@ describe('Quiz me', () => {
 
     await pressButtons('Close player')
 
-    expect(
-      screen.getByRole('button', { name: /^Open player/ })
-    ).not.toHaveTextContent(/harmful contact/)
+    expect(getButton(/^Open player/)).not.toHaveTextContent(/harmful contact/)
   })
 
   it('counts the thinking time down', async () => {
@@ -134,7 +133,7 @@ describe('the sleep timer', () => {
 
     await listenToUtterances(services, 1)
 
-    expect(screen.getByRole('button', { name: 'Play' })).toBeVisible()
+    expect(getButton('Play')).toBeVisible()
   })
 
   it('can be switched off again', async () => {

@@ -6,8 +6,14 @@ import {
 import { flushPromises } from '../support/flushPromises'
 import { TORTS_LINES } from '../support/outlines'
 import { renderApp } from '../support/renderApp'
+import { getButton } from '../support/screenQueries'
 import { startFeatures } from '../support/startFeatures'
-import { pressButtons, runAndSettle, typeText } from '../support/userActions'
+import {
+  pressButtons,
+  runAndSettle,
+  submitTitle,
+  typeText,
+} from '../support/userActions'
 
 const DAY_MS = 24 * 60 * 60 * 1000
 
@@ -98,9 +104,9 @@ describe('a locked outline', () => {
   it('is marked in the Library', async () => {
     await renderWithLockedTorts()
 
-    expect(
-      screen.getByRole('button', { name: /Locked · over your plan’s limit/ })
-    ).toHaveTextContent(/Torts/)
+    expect(getButton(/Locked · over your plan’s limit/)).toHaveTextContent(
+      /Torts/
+    )
   })
 
   it('shows the reason in place of the resume bar', async () => {
@@ -132,7 +138,7 @@ describe('a locked outline', () => {
         fireEvent(screen.getByTestId('row-1'), 'longPress')
       )
 
-      expect(screen.getByRole('button', { name })).toBeDisabled()
+      expect(getButton(name)).toBeDisabled()
     }
   )
 
@@ -157,12 +163,9 @@ describe('a locked outline', () => {
     await renderWithLockedTorts()
 
     await pressButtons('Options for Torts', 'Rename')
-    await typeText('Title', 'Torts I')
-    await pressButtons('Rename')
+    await submitTitle('Torts I')
 
-    expect(
-      screen.getByRole('button', { name: 'Options for Torts I' })
-    ).toBeVisible()
+    expect(getButton('Options for Torts I')).toBeVisible()
   })
 
   it('can be deleted', async () => {

@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native'
 import type { FakeServices } from '../fakes/createFakeServices'
 import { FakeTutorialsServer } from '../fakes/FakeTutorialsServer'
 import { renderApp, restartApp } from '../support/renderApp'
+import { getButton } from '../support/screenQueries'
 import { pressButtons, runAndSettle } from '../support/userActions'
 
 const OFFLINE_MESSAGE = 'Tutorials need a connection'
@@ -26,9 +27,7 @@ describe('the list', () => {
   it('shows each title with its duration', async () => {
     await pressButtons('Tutorials')
 
-    expect(
-      screen.getByRole('button', { name: 'Getting started' })
-    ).toHaveTextContent(/3:05/)
+    expect(getButton('Getting started')).toHaveTextContent(/3:05/)
   })
 
   it('has its own state when it is empty', async () => {

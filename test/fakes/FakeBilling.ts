@@ -24,8 +24,9 @@ export class FakeBilling implements Billing {
 
   async purchaseProduct(productId: string): Promise<PurchaseResult> {
     this.throwConfiguredError()
-    if (this.purchaseStatus !== 'purchased')
+    if (this.purchaseStatus !== 'purchased') {
       return { status: this.purchaseStatus }
+    }
     this.entitlement = createEntitlement(productId)
     return { status: 'purchased', entitlement: this.entitlement }
   }

@@ -14,8 +14,9 @@ export function createIncomingFile(
   return {
     fileName,
     async readBytes(maxSizeBytes) {
-      if (bytes.length > maxSizeBytes)
+      if (bytes.length > maxSizeBytes) {
         throw new FileTooLargeError(bytes.length, maxSizeBytes)
+      }
       return bytes
     },
   }

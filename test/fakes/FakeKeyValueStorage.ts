@@ -9,8 +9,9 @@ export class FakeKeyValueStorage implements KeyValueStorage {
   }
 
   async setItem(key: string, value: string): Promise<void> {
-    if (this.isDiskFull)
+    if (this.isDiskFull) {
       throw new Error(`Simulated write failure for key ${key}`)
+    }
     this.values.set(key, value)
   }
 

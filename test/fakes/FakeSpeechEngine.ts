@@ -39,8 +39,9 @@ export class FakeSpeechEngine implements SpeechEngine {
     signal: AbortSignal
   ): Promise<void> {
     if (!this.isInstalled) throw new SpeechError('engineMissing')
-    if (utterance.text.length >= ANDROID_MAX_TEXT_LENGTH)
+    if (utterance.text.length >= ANDROID_MAX_TEXT_LENGTH) {
       throw new SpeechError('synthesisFailed')
+    }
 
     return new Promise((resolve, reject) => {
       const record: RecordedUtterance = {

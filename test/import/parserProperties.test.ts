@@ -15,18 +15,16 @@ import { rowsArbitrary } from './rowsArbitrary'
 const PARAMETERS = { seed: 1, numRuns: 100 }
 const SYNTAX_FRAGMENTS = [
   ...'\n\t #-*>|`[]\\&"<•\u200b\uf0b7📚',
-  ...[
-    '\n\n',
-    '- ',
-    '1. ',
-    'a) ',
-    'Duty',
-    '&#1;',
-    '&#xD800;',
-    '<b>',
-    '```',
-    '|-|',
-  ],
+  '\n\n',
+  '- ',
+  '1. ',
+  'a) ',
+  'Duty',
+  '&#1;',
+  '&#xD800;',
+  '<b>',
+  '```',
+  '|-|',
 ]
 
 function expectValidTree(rows: ParsedRow[]) {

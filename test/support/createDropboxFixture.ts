@@ -7,6 +7,14 @@ import type { PaidTier } from '@/services/Billing'
 import { createFakeServices } from '../fakes/createFakeServices'
 import { startFeatures } from './startFeatures'
 
+export const TORTS_FILE = { '/Torts.txt': 'Duty\nBreach' }
+/** One more than the free tier holds. */
+export const THREE_FILES = {
+  '/A.txt': 'Duty',
+  '/B.txt': 'Offer',
+  '/C.txt': 'Hearsay',
+}
+
 /** Connects a Dropbox that holds `files`, keyed by path, and syncs it. */
 export async function createDropboxFixture(
   files: Record<string, string>,

@@ -51,3 +51,13 @@ export async function restartApp(
   screen.unmount()
   return renderApp({ services: await restartServices(services) })
 }
+
+/** Renders the whole app, plays the row with `text` and opens the Player. */
+export async function renderPlayer(
+  text: string,
+  lines?: string[]
+): Promise<FakeServices> {
+  const services = await renderOutline(lines)
+  await pressButtons(text, /^Open player/)
+  return services
+}

@@ -7,6 +7,7 @@ import {
 import type { FakeServices } from '../fakes/createFakeServices'
 import { createIncomingFile } from '../fakes/FakeFileTransfer'
 import { flushPromises } from './flushPromises'
+import { getSlider } from './screenQueries'
 
 const FRAME_DURATION_MS = 17
 const SETTLE_FRAME_COUNT = 5
@@ -39,6 +40,12 @@ export async function typeText(label: string, text: string) {
   )
 }
 
+/** Completes the rename dialog, which must be open. */
+export async function submitTitle(title: string) {
+  await typeText('Title', title)
+  await pressButtons('Rename')
+}
+
 export async function swipeElement(testId: string, translationX: number) {
   await runAndSettle(() =>
     fireGestureHandler(getByGestureTestId(testId), [
@@ -55,9 +62,7 @@ export async function swipeRow(rowIndex: number) {
 }
 
 export async function dragSlider(label: string, value: number) {
-  const slider = screen
-    .getByRole('adjustable', { name: label })
-    .findByProps({ tapToSeek: true })
+  const slider = getSlider(label).findByProps({ tapToSeek: true })
   await runAndSettle(() => slider.props.onValueChange(value))
   await runAndSettle(() => slider.props.onSlidingComplete(value))
 }
@@ -81,4 +86,17 @@ export async function listenToUtterances(
     await runAndSettle(() => speechEngine.finishUtterance())
     await runAndSettle(() => audioSession.finishDelay())
   }
+}
+
+/** Performs an action that `element` offers, as a screen reader does. */
+export async function performAccessibilityAction(
+  element: ReturnType<typeof screen.getByRole>,
+  actionName: string
+) {
+  expect(element.props.accessibilityActions).toContainEqual(
+    expect.objectContaining({ name: actionName })
+  )
+  await runAndSettle(() =>
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } })
+  )
 }

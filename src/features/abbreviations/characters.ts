@@ -1,10 +1,10 @@
-const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u
-const WEB_ADDRESS = /<?\b(?:[a-z]{3,5}:\/\/|www\.|mailto:)\S+/gi
-const EMAIL_ADDRESS = /<?(?<![\w.+-])[\w.+-]+@[\w-]+\.\S+/g
+const LETTER_OR_DIGIT_PATTERN = /[\p{L}\p{N}]/u
+const WEB_ADDRESS_PATTERN = /<?\b(?:[a-z]{3,5}:\/\/|www\.|mailto:)\S+/gi
+const EMAIL_ADDRESS_PATTERN = /<?(?<![\w.+-])[\w.+-]+@[\w-]+\.\S+/g
 const MASK_CHARACTER = '\ufffc'
 
 export function hasLetterOrDigit(text: string): boolean {
-  return LETTER_OR_DIGIT.test(text)
+  return LETTER_OR_DIGIT_PATTERN.test(text)
 }
 
 /** Replaces typographic apostrophes, spaces and hyphens; no offset changes. */
@@ -19,6 +19,6 @@ export function normalizeTypography(text: string): string {
 export function maskAddresses(text: string): string {
   const createMask = (address: string) => MASK_CHARACTER.repeat(address.length)
   return text
-    .replace(WEB_ADDRESS, createMask)
-    .replace(EMAIL_ADDRESS, createMask)
+    .replace(WEB_ADDRESS_PATTERN, createMask)
+    .replace(EMAIL_ADDRESS_PATTERN, createMask)
 }

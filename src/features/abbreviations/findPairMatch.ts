@@ -25,8 +25,9 @@ function chooseSubstitution(
     return { source: `${token}=`, spoken: `${spoken} or equal to` }
   }
   if (hasSentencePeriod(context)) return { source: token, spoken: `${spoken}.` }
-  if (precedesAbbreviationPeriod(context))
+  if (precedesAbbreviationPeriod(context)) {
     return { source: `${token}.`, spoken }
+  }
   return { source: token, spoken }
 }
 

@@ -16,15 +16,15 @@ type Occurrence = { rowText: string; context: TokenContext }
 
 const MAX_RESULT_COUNT = 12
 const MAX_CANDIDATE_LENGTH = 8
-const WORD = /[\wÀ-ž]+(?:[/&'][\wÀ-ž]+)*/g
+const WORD_PATTERN = /[\wÀ-ž]+(?:[/&'][\wÀ-ž]+)*/g
 // A cheap test that spares most rows and words the full rules.
-const SHORTHAND_HINT = /[A-Z][\d&]*[A-Z]|\/|[A-Za-z]['‘’ʼ](?!s\b)[a-z]/
+const SHORTHAND_HINT_PATTERN = /[A-Z][\d&]*[A-Z]|\/|[A-Za-z]['‘’ʼ](?!s\b)[a-z]/
 
 function findCandidates(rowText: string): TokenContext[] {
-  if (!SHORTHAND_HINT.test(rowText)) return []
+  if (!SHORTHAND_HINT_PATTERN.test(rowText)) return []
   const text = maskAddresses(normalizeTypography(rowText))
-  return [...text.matchAll(WORD)]
-    .filter((match) => SHORTHAND_HINT.test(match[0]))
+  return [...text.matchAll(WORD_PATTERN)]
+    .filter((match) => SHORTHAND_HINT_PATTERN.test(match[0]))
     .map((match) => {
       const word = match[0].replace(/'s$/i, '')
       return getTokenContext(text, match.index, match.index + word.length)

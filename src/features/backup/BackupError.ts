@@ -1,5 +1,4 @@
-export type BackupErrorCode =
-  'notBackup' | 'newerVersion' | 'damaged' | 'tooLarge'
+type BackupErrorCode = 'notBackup' | 'newerVersion' | 'damaged' | 'tooLarge'
 
 export class BackupError extends Error {
   readonly code: BackupErrorCode

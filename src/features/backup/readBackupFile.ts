@@ -19,8 +19,9 @@ function parseBackup(text: string): Backup {
       text.includes(BACKUP_FORMAT) ? 'damaged' : 'notBackup'
     )
   }
-  if (header.data.version > BACKUP_VERSION)
+  if (header.data.version > BACKUP_VERSION) {
     throw new BackupError('newerVersion')
+  }
 
   const backup = backupSchema.safeParse(content)
   if (!backup.success) throw new BackupError('damaged', { cause: backup.error })

@@ -6,6 +6,7 @@ import { createDeferred } from '../../../test/support/createDeferred'
 import {
   createDropboxFixture,
   getFileStatuses,
+  TORTS_FILE,
 } from '../../../test/support/createDropboxFixture'
 import { flushPromises } from '../../../test/support/flushPromises'
 import {
@@ -15,8 +16,6 @@ import {
   getTitles,
 } from '../../../test/support/libraryContent'
 import { startFeatures } from '../../../test/support/startFeatures'
-
-const TORTS_FILE = { '/Torts.txt': 'Duty\nBreach' }
 
 describe('connecting', () => {
   it('stays unconnected, with no error, when the browser is closed', async () => {

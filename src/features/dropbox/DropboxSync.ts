@@ -10,11 +10,11 @@ import {
 } from '@/services/CloudFolder'
 import { applyCloudChanges } from './applyCloudChanges'
 import type { DropboxLink, DropboxState } from './dropboxState'
-import { linkOutline } from './getFileStatus'
+import { linkOutline } from './linkOutline'
 import { syncFile } from './syncFile'
 
 type DropboxOperation = 'connecting' | 'syncing' | 'disconnecting'
-export type DropboxErrorCode = CloudFolderErrorCode | 'saveFailed'
+type DropboxErrorCode = CloudFolderErrorCode | 'saveFailed'
 
 type DropboxActivity = {
   operation: DropboxOperation | null

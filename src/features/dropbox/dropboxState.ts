@@ -3,7 +3,7 @@ import type { OutlineParseErrorCode } from '@/features/import/OutlineParseError'
 import { PersistedState } from '@/features/storage/PersistedState'
 import type { KeyValueStorage } from '@/services/KeyValueStorage'
 
-export type FileFailureCode = OutlineParseErrorCode | 'downloadFailed'
+type FileFailureCode = OutlineParseErrorCode | 'downloadFailed'
 
 const trackedFileSchema = z.object({
   id: z.string(),

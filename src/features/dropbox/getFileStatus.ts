@@ -21,15 +21,6 @@ export function findLinkedOutline(
   )
 }
 
-/** Records the id of an outline that was saved without updating `file`. */
-export function linkOutline(
-  outlines: Outline[],
-  file: TrackedFile
-): TrackedFile {
-  const outline = findLinkedOutline(outlines, file)
-  return outline ? { ...file, outlineId: outline.id } : file
-}
-
 export function getFileStatus(
   file: TrackedFile,
   outline: Outline | undefined,

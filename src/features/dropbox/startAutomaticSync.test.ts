@@ -1,6 +1,9 @@
 import { CloudFolderError } from '@/services/CloudFolder'
 import { restartServices } from '../../../test/fakes/createFakeServices'
-import { createDropboxFixture } from '../../../test/support/createDropboxFixture'
+import {
+  createDropboxFixture,
+  THREE_FILES,
+} from '../../../test/support/createDropboxFixture'
 import { flushPromises } from '../../../test/support/flushPromises'
 import { getOutlineId, getTitles } from '../../../test/support/libraryContent'
 import { startFeatures } from '../../../test/support/startFeatures'
@@ -101,12 +104,6 @@ it('retries a failing sync once a minute', async () => {
 })
 
 describe('a file that was skipped for the quota', () => {
-  const THREE_FILES = {
-    '/A.txt': 'Duty',
-    '/B.txt': 'Offer',
-    '/C.txt': 'Hearsay',
-  }
-
   it('is imported when an outline is deleted', async () => {
     const { library } = await createDropboxFixture(THREE_FILES)
 

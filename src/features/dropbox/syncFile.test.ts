@@ -2,6 +2,8 @@ import { CloudFolderError } from '@/services/CloudFolder'
 import {
   createDropboxFixture,
   getFileStatuses,
+  THREE_FILES,
+  TORTS_FILE,
 } from '../../../test/support/createDropboxFixture'
 import { flushPromises } from '../../../test/support/flushPromises'
 import {
@@ -10,7 +12,6 @@ import {
   getTitles,
 } from '../../../test/support/libraryContent'
 
-const TORTS_FILE = { '/Torts.txt': 'Duty\nBreach' }
 const MALFORMED_OPML =
   '<opml>\n<body>\n<outline text="Offer/>\n</body>\n</opml>'
 
@@ -23,11 +24,7 @@ it('does not download an unchanged file again', async () => {
 })
 
 it('does not download a file over the quota', async () => {
-  const { cloudFolder } = await createDropboxFixture({
-    '/A.txt': 'Duty',
-    '/B.txt': 'Offer',
-    '/C.txt': 'Hearsay',
-  })
+  const { cloudFolder } = await createDropboxFixture(THREE_FILES)
 
   expect(cloudFolder.downloadedPaths).toEqual(['/A.txt', '/B.txt'])
 })

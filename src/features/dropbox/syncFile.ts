@@ -11,7 +11,8 @@ import type { OutlineLibrary } from '@/features/outlines/OutlineLibrary'
 import { QuotaExceededError } from '@/features/subscription/quota'
 import { type CloudFolder, CloudFolderError } from '@/services/CloudFolder'
 import type { TrackedFile } from './dropboxState'
-import { findLinkedOutline, getFileStatus, linkOutline } from './getFileStatus'
+import { findLinkedOutline, getFileStatus } from './getFileStatus'
+import { linkOutline } from './linkOutline'
 
 type SyncDependencies = { cloudFolder: CloudFolder; library: OutlineLibrary }
 

@@ -32,11 +32,10 @@ export function watchCloudChanges(
       signal.addEventListener('abort', () => clearTimeout(timeoutId))
     }
 
-    if (errorCode !== null || link.cursor === null) scheduleRetry()
-    else
-      cloudFolder
-        .waitForChange(link.cursor, signal)
-        .then(startSync, scheduleRetry)
+    if (errorCode !== null || link.cursor === null) return scheduleRetry()
+    cloudFolder
+      .waitForChange(link.cursor, signal)
+      .then(startSync, scheduleRetry)
   }
 
   dropbox.activityStore.subscribe(restartWatch)

@@ -13,7 +13,7 @@ import {
   type ParsePhase,
 } from './parseOutlineFile'
 
-export type ImportPhase = 'reading' | ParsePhase
+type ImportPhase = 'reading' | ParsePhase
 
 export type ImportFailure = {
   code: OutlineParseErrorCode | 'unreadable'

@@ -178,16 +178,7 @@ describe('limits', () => {
       )
 
       expect(rows.map(({ level }) => level)).toEqual([
-        0,
-        1,
-        2,
-        3,
-        4,
-        5,
-        6,
-        7,
-        8,
-        9,
+        ...Array(10).keys(),
         ...Array(110).fill(10),
       ])
     }

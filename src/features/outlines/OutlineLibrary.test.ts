@@ -1,6 +1,7 @@
 import { QuotaExceededError } from '@/features/subscription/quota'
 import type { FakeDatabase } from '../../../test/fakes/FakeDatabase'
 import { flushPromises } from '../../../test/support/flushPromises'
+import { readDocuments } from '../../../test/support/libraryContent'
 import { openMigratedDatabase } from '../../../test/support/openMigratedDatabase'
 import {
   createNumberedLines,
@@ -54,12 +55,6 @@ async function loadLibrary(): Promise<OutlineLibrary> {
   return loadedLibrary
 }
 
-function getAllDocuments(source: OutlineLibrary) {
-  return Promise.all(
-    source.getOutlines().map(({ id }) => source.getDocument(id))
-  )
-}
-
 function selectNumber(sql: string): number {
   return Number(database.connection.exec(sql)[0].values[0][0])
 }
@@ -75,21 +70,19 @@ describe.each(Object.entries(OPERATIONS))('%s', (_, runOperation) => {
   it('is there after a restart', async () => {
     await runOperation()
 
-    expect(await getAllDocuments(await loadLibrary())).toEqual(
-      await getAllDocuments(library)
+    expect(await readDocuments(await loadLibrary())).toEqual(
+      await readDocuments(library)
     )
   })
 
   it('that fails leaves the old data whole, in memory and on disk', async () => {
-    const expectedDocuments = await getAllDocuments(library)
+    const expectedDocuments = await readDocuments(library)
     database.isDiskFull = true
 
     await expect(runOperation()).rejects.toThrow('simulated_full_disk')
 
-    expect(await getAllDocuments(library)).toEqual(expectedDocuments)
-    expect(await getAllDocuments(await loadLibrary())).toEqual(
-      expectedDocuments
-    )
+    expect(await readDocuments(library)).toEqual(expectedDocuments)
+    expect(await readDocuments(await loadLibrary())).toEqual(expectedDocuments)
   })
 })
 

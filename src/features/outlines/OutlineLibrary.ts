@@ -8,6 +8,13 @@ import {
 import type { Database, SqlStatement } from '@/services/Database'
 import { chooseCoverColorIndex } from './chooseCoverColorIndex'
 import { createDocument, type OutlineRevision } from './createDocument'
+import { selectOutlines, selectRows } from './database/outlineQueries'
+import {
+  buildDocumentUpdate,
+  buildDocumentWrite,
+  buildOutlineDelete,
+  buildOutlineUpsert,
+} from './database/outlineStatements'
 import {
   findOutline,
   type LibraryState,
@@ -15,16 +22,9 @@ import {
   putOutline,
   removeOutline,
 } from './libraryState'
-import { type MergeResult, mergeRevision } from './mergeRevision'
 import type { Outline, OutlineFields } from './Outline'
 import { buildDocument, type OutlineDocument } from './OutlineDocument'
-import { selectOutlines, selectRows } from './outlineQueries'
-import {
-  buildDocumentUpdate,
-  buildDocumentWrite,
-  buildOutlineDelete,
-  buildOutlineUpsert,
-} from './outlineStatements'
+import { type MergeResult, mergeRevision } from './revisions/mergeRevision'
 
 export type DocumentEdit = (document: OutlineDocument) => OutlineDocument
 

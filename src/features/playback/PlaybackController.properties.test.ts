@@ -1,5 +1,8 @@
 import fc from 'fast-check'
-import { selectOutlines, selectRows } from '@/features/outlines/outlineQueries'
+import {
+  selectOutlines,
+  selectRows,
+} from '@/features/outlines/database/outlineQueries'
 import { getAncestors } from '@/features/outlines/rowTree'
 import {
   createPlaybackFixture,

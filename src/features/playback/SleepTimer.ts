@@ -8,7 +8,7 @@ import {
 } from '@/features/outlines/rowTree'
 import type { AudioSession } from '@/services/AudioSession'
 
-export type SleepTimerState =
+type SleepTimerState =
   | { mode: 'off' }
   | { mode: 'duration'; durationMin: number; endClockSec: number }
   /** `section` is null among top-level rows that belong to no section. */

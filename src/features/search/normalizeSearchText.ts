@@ -12,7 +12,7 @@ const EQUIVALENT_PATTERN = new RegExp(
   'g'
 )
 // Includes İ, the only letter whose lowercase form is longer than itself.
-const ACCENTED_LATIN_LETTER = /[\u00c0-\u017f]/g
+const ACCENTED_LATIN_LETTER_PATTERN = /[\u00c0-\u017f]/g
 
 /**
  * Folds case, accents and typographic variants. The length never changes, so an
@@ -25,6 +25,9 @@ export function normalizeSearchText(text: string): string {
       EQUIVALENT_PATTERN,
       (character) => EQUIVALENT_CHARACTERS[character]
     )
-    .replace(ACCENTED_LATIN_LETTER, (letter) => letter.normalize('NFD')[0])
+    .replace(
+      ACCENTED_LATIN_LETTER_PATTERN,
+      (letter) => letter.normalize('NFD')[0]
+    )
     .toLowerCase()
 }

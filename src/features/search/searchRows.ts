@@ -5,7 +5,7 @@ import { normalizeSearchText } from './normalizeSearchText'
 
 export const SEARCH_PAGE_SIZE = 100
 
-export type SearchRequest = {
+type SearchRequest = {
   query: string
   /** Undefined searches every outline. */
   outlineId?: string

@@ -1,7 +1,10 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query'
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query'
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query'
 import { useStore } from 'zustand'
-import { useShallow } from 'zustand/shallow'
+import { useShallow } from 'zustand/react/shallow'
 import type { LibraryState } from '@/features/outlines/libraryState'
 import { useFeatures, useServices } from '@/features/useFeatures'
 import { SEARCH_PAGE_SIZE, type SearchResult, searchRows } from './searchRows'

@@ -14,8 +14,9 @@ function isPartyName(word: string): boolean {
 /** Whether a capital "V" stands between party names: "ALDER V. BIRCH". */
 export function isVersus(context: TokenContext): boolean {
   const { before, token, after } = context
-  if (token !== 'V' || isNamedProvision(context) || isInPersonalName(context))
+  if (token !== 'V' || isNamedProvision(context) || isInPersonalName(context)) {
     return false
+  }
 
   // Capitals do not mark names in "D SHOT V TWICE".
   const isObjectOfDefendant = /(^|\s)D [A-Z]+ $/.test(before)

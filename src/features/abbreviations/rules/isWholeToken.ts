@@ -1,12 +1,13 @@
 import { hasLetterOrDigit } from '../characters'
 import type { TokenContext } from '../getTokenContext'
 
-const GREEK_LETTER = /[\u0370-\u03ff\u213c]/
-const COMBINING_ACCENT = /^[\u0300-\u036f]/
+const GREEK_LETTER_PATTERN = /[\u0370-\u03ff\u213c]/
+const COMBINING_ACCENT_PATTERN = /^[\u0300-\u036f]/
 
 function areInSameWord(left: string, right: string): boolean {
   // Outside a Greek word, π and Δ are symbols.
-  if (GREEK_LETTER.test(left) !== GREEK_LETTER.test(right)) return false
+  if (GREEK_LETTER_PATTERN.test(left) !== GREEK_LETTER_PATTERN.test(right))
+    return false
   return hasLetterOrDigit(left) && hasLetterOrDigit(right)
 }
 
@@ -20,6 +21,6 @@ export function isWholeToken({ before, token, after }: TokenContext): boolean {
   return (
     !areInSameWord(previousCharacter, token.charAt(0)) &&
     !areInSameWord(token.slice(-1), nextCharacter) &&
-    !COMBINING_ACCENT.test(after)
+    !COMBINING_ACCENT_PATTERN.test(after)
   )
 }

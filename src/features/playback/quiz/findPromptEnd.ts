@@ -9,7 +9,7 @@ import { maskEnclosedSeparators } from './maskEnclosedSeparators'
 
 // Longer text before a colon or a dash is prose, not a term.
 const MAX_TERM_LENGTH = 120
-const SEPARATOR = /:|\?(?=\s)|(?<=\s)(?:-{1,3}|[–—])(?=\s)/g
+const SEPARATOR_PATTERN = /:|\?(?=\s)|(?<=\s)(?:-{1,3}|[–—])(?=\s)/g
 
 function hasPronounceableText(text: string): boolean {
   // Unicode classes these party symbols as operators, not letters.
@@ -24,7 +24,7 @@ export function findPromptEnd(text: string): number | null {
   const maskedText = maskAddresses(
     maskEnclosedSeparators(normalizeTypography(text))
   )
-  for (const match of maskedText.matchAll(SEPARATOR)) {
+  for (const match of maskedText.matchAll(SEPARATOR_PATTERN)) {
     if (match[0] !== '?' && match.index > MAX_TERM_LENGTH) continue
     const end = match.index + match[0].length
     const context = getTokenContext(maskedText, match.index, end)

@@ -1,4 +1,4 @@
-const DELIMITER_OR_SEPARATOR = /[()[\]"':?–—-]/g
+const DELIMITER_OR_SEPARATOR_PATTERN = /[()[\]"':?–—-]/g
 const CLOSING_DELIMITERS = new Map([
   ['(', ')'],
   ['[', ']'],
@@ -25,15 +25,18 @@ function canClose(text: string, index: number): boolean {
 export function maskEnclosedSeparators(normalizedText: string): string {
   const text = normalizedText.replace(/[“”]/g, '"')
   const expectedDelimiters: string[] = []
-  return text.replace(DELIMITER_OR_SEPARATOR, (character, index: number) => {
-    const closingDelimiter = CLOSING_DELIMITERS.get(character)
-    if (character === expectedDelimiters.at(-1) && canClose(text, index)) {
-      expectedDelimiters.pop()
-    } else if (closingDelimiter && canOpen(text, index)) {
-      expectedDelimiters.push(closingDelimiter)
-    } else if (expectedDelimiters.length > 0) {
-      return '_'
+  return text.replace(
+    DELIMITER_OR_SEPARATOR_PATTERN,
+    (character, index: number) => {
+      const closingDelimiter = CLOSING_DELIMITERS.get(character)
+      if (character === expectedDelimiters.at(-1) && canClose(text, index)) {
+        expectedDelimiters.pop()
+      } else if (closingDelimiter && canOpen(text, index)) {
+        expectedDelimiters.push(closingDelimiter)
+      } else if (expectedDelimiters.length > 0) {
+        return '_'
+      }
+      return character
     }
-    return character
-  })
+  )
 }

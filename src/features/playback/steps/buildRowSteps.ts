@@ -6,7 +6,7 @@ import { findQuizQuestion } from '../quiz/findQuizQuestion'
 import { buildSpeechSteps } from './buildSpeechSteps'
 import type { PlaybackStep, SpeechStep } from './PlaybackStep'
 
-export type RowStepOptions = {
+type RowStepOptions = {
   expandText: AbbreviationExpander
   isQuizEnabled: boolean
   thinkingSec: number

@@ -6,8 +6,9 @@ function splitUtterances(text) {
   let start = 0
   while (start < text.length) {
     const end = findUtteranceEnd(text, start)
-    if (end <= start)
+    if (end <= start) {
       throw new RangeError(`end ${end} is not after start ${start}`)
+    }
     utterances.push(text.slice(start, end))
     start = end
   }

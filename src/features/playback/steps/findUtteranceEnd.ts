@@ -4,8 +4,8 @@ import { isSentenceEnd } from './isSentenceEnd'
 const MAX_SENTENCE_LENGTH = 400
 // A sentence end at the limit is recognized by the word after it.
 const LOOKAHEAD_LENGTH = 40
-const CLAUSE_BOUNDARY = /[,;:]["”'’)]?\s+|\s[-–]\s+|—\s*/g
-const WORD_BOUNDARY = /\s+/g
+const CLAUSE_BOUNDARY_PATTERN = /[,;:]["”'’)]?\s+|\s[-–]\s+|—\s*/g
+const WORD_BOUNDARY_PATTERN = /\s+/g
 
 function findSentenceEnd(excerpt: string): number | null {
   for (const match of excerpt.matchAll(/(\S+)\s*/g)) {
@@ -27,8 +27,8 @@ function findSplitOffset(excerpt: string): number {
   const prefix = excerpt.slice(0, MAX_SENTENCE_LENGTH)
   const splitsSurrogatePair = /[\ud800-\udbff]$/.test(prefix)
   return (
-    findLastMatchEnd(prefix, CLAUSE_BOUNDARY) ??
-    findLastMatchEnd(prefix, WORD_BOUNDARY) ??
+    findLastMatchEnd(prefix, CLAUSE_BOUNDARY_PATTERN) ??
+    findLastMatchEnd(prefix, WORD_BOUNDARY_PATTERN) ??
     (splitsSurrogatePair ? prefix.length - 1 : prefix.length)
   )
 }

@@ -5,7 +5,7 @@ import {
 } from '../../OutlineParseError'
 import { truncateText } from '../cleanText'
 
-type XmlFault = Pick<ValidationError['err'], 'msg' | 'line'>
+type ValidatorError = Pick<ValidationError['err'], 'msg' | 'line'>
 
 const MAX_EXCERPT_LENGTH = 80
 
@@ -22,12 +22,15 @@ function createLineError(
   return new OutlineParseError(code, { lineNumber, lineText })
 }
 
-function getErrorCode(xml: string, fault: XmlFault): OutlineParseErrorCode {
-  if (/closing tag/i.test(fault.msg)) return 'mismatchedTag'
+function getErrorCode(
+  xml: string,
+  error: ValidatorError
+): OutlineParseErrorCode {
+  if (/closing tag/i.test(error.msg)) return 'mismatchedTag'
 
-  const quoteCount = getLine(xml, fault.line).split('"').length - 1
+  const quoteCount = getLine(xml, error.line).split('"').length - 1
   const isQuoteMissing =
-    quoteCount % 2 === 1 || /open quote|without value/.test(fault.msg)
+    quoteCount % 2 === 1 || /open quote|without value/.test(error.msg)
   return isQuoteMissing ? 'missingQuote' : 'invalidXml'
 }
 
@@ -37,7 +40,7 @@ export function createTruncationError(xml: string): OutlineParseError {
 
 export function createXmlError(
   xml: string,
-  fault: XmlFault
+  error: ValidatorError
 ): OutlineParseError {
-  return createLineError(getErrorCode(xml, fault), xml, fault.line)
+  return createLineError(getErrorCode(xml, error), xml, error.line)
 }

@@ -27,8 +27,9 @@ function isBoldHeading(
   isBold: (run: TextRun) => boolean
 ): boolean {
   const wordRuns = runs.filter((run) => /\w/.test(run.text))
-  if (wordRuns.length === 0 || !isBold(wordRuns[0]) || hasBullet(text))
+  if (wordRuns.length === 0 || !isBold(wordRuns[0]) || hasBullet(text)) {
     return false
+  }
   if (parseLabel(text)) return true
   return !isSentence(text) && wordRuns.every(isBold)
 }
@@ -53,8 +54,9 @@ export function createParagraphBlock(
     listId,
     listLevel = 0,
   } = properties
-  if (outlineLevel < BODY_OUTLINE_LEVEL)
+  if (outlineLevel < BODY_OUTLINE_LEVEL) {
     return { type: 'heading', text, depth: outlineLevel }
+  }
 
   if (listId) {
     // A list applied to the paragraph itself overrides its style's indent.

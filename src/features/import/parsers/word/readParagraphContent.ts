@@ -11,7 +11,7 @@ import { readRunFlag } from './readRunFlag'
 
 export type TextRun = { text: string; isBold?: boolean; styleId?: string }
 
-export type ParagraphContent = { runs: TextRun[]; textBoxes: XmlNode[] }
+type ParagraphContent = { runs: TextRun[]; textBoxes: XmlNode[] }
 
 // mc:Fallback repeats a text box for older versions of Word.
 const SKIPPED_TAGS = new Set([

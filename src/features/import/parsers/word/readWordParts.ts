@@ -7,7 +7,7 @@ import { assertEstimatedRowCount } from '../assertRowCount'
 import { XML_PARSER_OPTIONS, type XmlNode } from '../xmlNodes'
 
 /** The root element of each part that affects the outline. */
-export type WordParts = {
+type WordParts = {
   document: XmlNode
   styles?: XmlNode
   numbering?: XmlNode
@@ -34,8 +34,9 @@ function unzipParts(bytes: Uint8Array): Unzipped {
     filter: ({ name, originalSize }) => {
       if (!PART_PATH_PATTERN.test(name)) return false
       xmlSizeBytes += originalSize
-      if (xmlSizeBytes > MAX_WORD_XML_SIZE_BYTES)
+      if (xmlSizeBytes > MAX_WORD_XML_SIZE_BYTES) {
         throw new OutlineParseError('wordFileTooLarge')
+      }
       return true
     },
   })
@@ -55,8 +56,9 @@ function parsePart(
 }
 
 function parseParts(files: Unzipped): WordParts {
-  if (Object.keys(files).length === 0)
+  if (Object.keys(files).length === 0) {
     throw new OutlineParseError('unsupportedType')
+  }
 
   const documentXml = decodePart(files, 'document')
   assertEstimatedRowCount(documentXml, PARAGRAPH_END_PATTERN)

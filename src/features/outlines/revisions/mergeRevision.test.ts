@@ -4,10 +4,10 @@ import {
   getExcludedTexts,
   getRowByText,
   TORTS_LINES,
-} from '../../../test/support/outlines'
-import { setLastRow } from './documentEdits'
+} from '../../../../test/support/outlines'
+import { setLastRow } from '../documentEdits'
+import { getLoopSection, type OutlineDocument } from '../OutlineDocument'
 import { mergeRevision } from './mergeRevision'
-import { getLoopSection, type OutlineDocument } from './OutlineDocument'
 
 function mergeLines(previous: OutlineDocument, lines: string[]) {
   return mergeRevision(previous, createRevision(lines)).document
@@ -98,7 +98,7 @@ describe('the position', () => {
     expect(mergePosition('Custom', ['Preface', ...TORTS_LINES])).toBe('Custom')
   })
 
-  it('moves to the earlier of two equally near survivors', () => {
+  it('moves to the earlier of two equally near matched rows', () => {
     expect(mergePosition('Custom', rewordLines('Custom'))).toBe('Hand formula')
   })
 
@@ -106,7 +106,7 @@ describe('the position', () => {
     expect(mergePosition('Custom', ['Offer', 'Acceptance'])).toBe('Offer')
   })
 
-  it('stays in the loop when the nearest survivor is outside it', () => {
+  it('stays in the loop when the nearest matched row is outside it', () => {
     const lines = rewordLines('Custom', 'Res ipsa loquitur')
 
     expect(mergePosition('Res ipsa loquitur', lines, 'Breach')).toBe('Breach')

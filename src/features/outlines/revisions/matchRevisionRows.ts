@@ -1,7 +1,7 @@
 import type { ParsedRow } from '@/features/import/parseOutlineFile'
-import { createSectionFinder } from './revisionMatching/createSectionFinder'
-import { groupIndexesByText } from './revisionMatching/groupIndexesByText'
-import { RevisionTree } from './revisionMatching/RevisionTree'
+import { createSectionFinder } from './createSectionFinder'
+import { groupIndexesByText } from './groupIndexesByText'
+import { RevisionTree } from './RevisionTree'
 
 const UNMATCHED = -1
 
@@ -43,7 +43,7 @@ function groupSiblings({ tree, indexes }: Siblings): Map<string, number[]> {
   return groupIndexesByText(indexes, (index) => [tree.getText(index)])
 }
 
-function matchEqualTexts(previous: Siblings, next: Siblings) {
+function matchEqualTexts(previous: Siblings, next: Siblings): void {
   const previousGroups = groupSiblings(previous)
   groupSiblings(next).forEach((nextGroup, text) => {
     const previousGroup = previousGroups.get(text) ?? []
@@ -65,7 +65,7 @@ function matchRenamedSections(
   previous: Siblings,
   next: Siblings,
   getTexts: (tree: RevisionTree, sectionIndex: number) => Set<string>
-) {
+): void {
   const nextSections = getUnmatchedSections(next)
   if (nextSections.length === 0) return
 
@@ -87,7 +87,7 @@ function matchRenamedSections(
   }
 }
 
-function matchSiblings(previous: Siblings, next: Siblings) {
+function matchSiblings(previous: Siblings, next: Siblings): void {
   if (previous.indexes.length === 0 || next.indexes.length === 0) return
 
   matchEqualTexts(previous, next)

@@ -1,8 +1,8 @@
 import type { DatabaseRecord } from '@/features/storage/buildUpsertStatement'
 import type { Database } from '@/services/Database'
-import type { Outline } from './Outline'
-import type { Row, RowFields } from './Row'
-import { buildRowTree } from './rowTree'
+import type { Outline } from '../Outline'
+import type { Row, RowFields } from '../Row'
+import { buildRowTree } from '../rowTree'
 
 /** Returns the outlines in the order they were added. */
 export async function selectOutlines(database: Database): Promise<Outline[]> {

@@ -31,8 +31,9 @@ export function createSectionFinder(
       const stack = stacksByText.get(text) ?? []
       while (foundIndexes.has(stack[stack.length - 1])) stack.pop()
       const index = stack.at(-1)
-      if (index !== undefined)
+      if (index !== undefined) {
         scores.set(index, (scores.get(index) ?? 0) + 1 / stack.length)
+      }
     }
     return [...scores]
       .sort(([, leftScore], [, rightScore]) => rightScore - leftScore)

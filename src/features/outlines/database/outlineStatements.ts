@@ -1,8 +1,8 @@
 import { normalizeSearchText } from '@/features/search/normalizeSearchText'
 import { buildUpsertStatement } from '@/features/storage/buildUpsertStatement'
 import type { SqlStatement } from '@/services/Database'
-import type { Outline } from './Outline'
-import type { OutlineDocument } from './OutlineDocument'
+import type { Outline } from '../Outline'
+import type { OutlineDocument } from '../OutlineDocument'
 
 export function buildOutlineUpsert(outline: Outline): SqlStatement {
   return buildUpsertStatement('outlines', outline)

@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { rowsArbitrary } from '../../../test/import/rowsArbitrary'
+import { rowsArbitrary } from '../../../../test/import/rowsArbitrary'
 import { matchRevisionRows } from './matchRevisionRows'
 
 /** Each leading space is one level. */
