@@ -5,7 +5,7 @@ import { MAIN_BUTTON_HEIGHT, spacing } from '@/theme/metrics'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 
-export type CardRowProps = {
+type CardRowProps = {
   label: string
   icon?: IconName
   description?: string

@@ -2,7 +2,7 @@ export type PaidTier = 'five' | 'unlimited'
 export type Tier = 'free' | PaidTier
 export type BillingPeriod = 'monthly' | 'yearly'
 
-export type Plan = { productId: string; tier: PaidTier; period: BillingPeriod }
+type Plan = { productId: string; tier: PaidTier; period: BillingPeriod }
 
 /** The subscriptions configured in the store. */
 export const PLANS: readonly Plan[] = [

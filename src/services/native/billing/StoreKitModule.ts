@@ -1,4 +1,4 @@
-export type StoreKitProduct = {
+type StoreKitProduct = {
   productId: string
   price: number
   displayPrice: string
@@ -14,7 +14,7 @@ export type StoreKitTransaction = {
   isUpgraded: boolean
 }
 
-export type StoreKitPurchaseResult =
+type StoreKitPurchaseResult =
   | { status: 'purchased'; transaction: StoreKitTransaction }
   | { status: 'pending' }
 

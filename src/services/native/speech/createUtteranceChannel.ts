@@ -4,7 +4,7 @@ import { type SpeakOptions, tts, type TtsEvent, type UtteranceId } from './tts'
 type TtsEventListener = (event: TtsEvent) => void
 
 /** The caller awaits each operation before it begins the next. */
-export type UtteranceChannel = {
+type UtteranceChannel = {
   /** Starts `text` and passes only that utterance's events to `listener`. */
   startUtterance(
     text: string,
