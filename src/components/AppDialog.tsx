@@ -1,12 +1,14 @@
 import { t } from 'i18next'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import {
   KeyboardAvoidingView,
+  type LayoutChangeEvent,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native'
 import { Dialog } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radii, spacing } from '@/theme/metrics'
 import { AppButton } from './AppButton'
 import { AppText } from './AppText'
@@ -32,16 +34,24 @@ export function AppDialog({
   onConfirm,
   onDismiss,
 }: AppDialogProps): ReactNode {
+  const insets = useSafeAreaInsets()
+  const [maxHeight, setMaxHeight] = useState<number>()
+
+  // On iOS Dialog would resolve a percentage against its own content's height.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setMaxHeight(layout.height - insets.top - insets.bottom - spacing.xl)
+  }
+
   return (
     <Overlay>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {/* Dialog is positioned absolutely, so it ignores a parent's padding. */}
-        <View style={styles.fill}>
+        <View onLayout={handleLayout} style={styles.fill}>
           <Dialog
             visible
             dismissable={!hasUnsavedInput}
             onDismiss={onDismiss}
-            style={styles.dialog}
+            style={[styles.dialog, { maxHeight }]}
           >
             <ScrollView
               alwaysBounceVertical={false}
@@ -78,7 +88,6 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '88%',
     maxWidth: 420,
-    maxHeight: '94%',
     marginHorizontal: 0,
     borderRadius: radii.sheet,
   },

@@ -6,6 +6,8 @@ import { useColors } from '@/theme/useColors'
 import { type NumberRange, snapToRange } from '@/utils/snapToRange'
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+// Slider allocates an array of all its steps on each render.
+const MAX_STEP_COUNT = 500
 
 type AppSliderProps = {
   label: string
@@ -51,7 +53,7 @@ export function AppSlider({
           value={value}
           minimumValue={range.min}
           maximumValue={range.max}
-          step={range.step}
+          step={Math.max(range.step, (range.max - range.min) / MAX_STEP_COUNT)}
           onValueChange={(rawValue) => onDrag(snapToRange(rawValue, range))}
           onSlidingComplete={(rawValue) =>
             onCommit(snapToRange(rawValue, range))

@@ -7,6 +7,7 @@ import type { LabeledAction } from '@/utils/LabeledAction'
 import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { TextLink } from './TextLink'
+import { useAnnouncement } from './useAnnouncement'
 
 const MAX_INLINE_FONT_SCALE = 1.3
 
@@ -25,9 +26,10 @@ export function Banner({
 }: BannerProps): ReactNode {
   const colors = useColors()
   const hasLargeText = useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE
+  useAnnouncement(message)
+
   return (
     <View
-      aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}
     >
       <Icon name={icon} size={18} color={tone} />

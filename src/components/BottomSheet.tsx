@@ -75,7 +75,12 @@ export function BottomSheet({
 
   return (
     <Overlay>
-      <View onAccessibilityEscape={onDismiss} style={styles.overlay}>
+      {/* A flattened view would not receive VoiceOver's escape gesture. */}
+      <View
+        collapsable={false}
+        onAccessibilityEscape={onDismiss}
+        style={styles.overlay}
+      >
         <Animated.View
           entering={FadeIn.duration(ANIMATION_DURATION_MS)}
           exiting={FadeOut.duration(ANIMATION_DURATION_MS)}

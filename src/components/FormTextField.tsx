@@ -10,6 +10,7 @@ import { radii, spacing } from '@/theme/metrics'
 import { useColors } from '@/theme/useColors'
 import { AppText } from './AppText'
 import { AppTextInput } from './AppTextInput'
+import { useAnnouncement } from './useAnnouncement'
 
 type FormTextFieldProps<Values extends FieldValues> = TextInputProps & {
   control: Control<Values>
@@ -25,6 +26,7 @@ export function FormTextField<Values extends FieldValues>({
 }: FormTextFieldProps<Values>): ReactNode {
   const colors = useColors()
   const { field, fieldState } = useController({ control, name })
+  useAnnouncement(fieldState.error?.message)
   const inputColors = {
     backgroundColor: colors.surface,
     borderColor: fieldState.error ? colors.error : colors.textMuted,

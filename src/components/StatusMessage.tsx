@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '@/theme/metrics'
 import { AppText } from './AppText'
+import { useAnnouncement } from './useAnnouncement'
 
 type StatusMessageProps = {
   illustration: ReactNode
@@ -17,8 +18,10 @@ export function StatusMessage({
   message,
   children,
 }: StatusMessageProps): ReactNode {
+  useAnnouncement(title)
+
   return (
-    <View aria-live="polite" style={styles.container}>
+    <View style={styles.container}>
       <View style={styles.illustration}>{illustration}</View>
       <AppText accessibilityRole="header" variant="title" isCentered>
         {title}

@@ -36,6 +36,11 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 const SLIDE_UP_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 250,
+  // On iOS a downward drag dismisses the screen. It starts only in the top bar,
+  // so that it does not compete with scroll views and sliders.
+  gestureDirection: 'vertical',
+  fullScreenGestureEnabled: true,
+  gestureResponseDistance: { bottom: 112 },
 }
 
 export function RootNavigator(): ReactNode {

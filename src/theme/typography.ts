@@ -17,10 +17,13 @@ function createTextStyle(
   return { fontFamily, fontSize, lineHeight }
 }
 
-/** The serif is for titles and the student's own text. */
+/**
+ * The serif is for titles and the student's own text. Android clips its
+ * descenders at a lineHeight below 1.33 times the fontSize.
+ */
 export const typography = {
-  display: createTextStyle(fontFamilies.serifSemiBold, 30, 38),
-  title: createTextStyle(fontFamilies.serifSemiBold, 22, 28),
+  display: createTextStyle(fontFamilies.serifSemiBold, 30, 40),
+  title: createTextStyle(fontFamilies.serifSemiBold, 22, 30),
   playerLarge: createTextStyle(fontFamilies.serif, 28, 40),
   playerMedium: createTextStyle(fontFamilies.serif, 22, 32),
   playerSmall: createTextStyle(fontFamilies.serif, 18, 27),

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native'
-import { type ReactNode, useEffect } from 'react'
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native'
+import type { ReactNode } from 'react'
+import { Platform, StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 import { useStore } from 'zustand'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import { useFeatures } from '@/features/useFeatures'
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/theme/metrics'
 import { typography } from '@/theme/typography'
@@ -16,12 +17,8 @@ export function NoticeSnackbar(): ReactNode {
     isFocused ? state.notice : null
   )
 
-  useEffect(() => {
-    // Snackbar is a live region, which only Android announces.
-    if (notice && Platform.OS === 'ios') {
-      AccessibilityInfo.announceForAccessibility(notice.message)
-    }
-  }, [notice])
+  // Snackbar is a live region, which only Android announces.
+  useAnnouncement(Platform.OS === 'ios' ? notice?.message : undefined)
 
   if (!notice) return null
   return (

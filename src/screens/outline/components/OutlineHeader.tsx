@@ -1,6 +1,6 @@
 import { t } from 'i18next'
 import { type ReactNode, useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import type { SheetAction } from '@/components/ActionSheet'
 import { AppText } from '@/components/AppText'
 import { Divider } from '@/components/Divider'
@@ -69,19 +69,17 @@ export function OutlineHeader({ document }: OutlineHeaderProps): ReactNode {
           },
         ]}
       />
-      <AppText
-        variant="caption"
-        color="textSupporting"
-        isCentered
-        style={styles.totals}
-      >
-        {joinCaption([
-          t('units.rows', { count: rows.length }),
-          excludedRowCount > 0 &&
-            t('outline.excludedCount', { count: excludedRowCount }),
-          outline.remainingRowCount > 0 && formatTimeLeft(outline, settings),
-        ])}
-      </AppText>
+      {/* This overlaps the buttons, and Android ignores pointerEvents on a Text. */}
+      <View style={styles.totals}>
+        <AppText variant="caption" color="textSupporting" isCentered>
+          {joinCaption([
+            t('units.rows', { count: rows.length }),
+            excludedRowCount > 0 &&
+              t('outline.excludedCount', { count: excludedRowCount }),
+            outline.remainingRowCount > 0 && formatTimeLeft(outline, settings),
+          ])}
+        </AppText>
+      </View>
       <Divider />
       <OutlineMenu
         outline={outline}

@@ -58,7 +58,7 @@ export function SearchResultList({
   return (
     <>
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="captionStrong"
         color="textSupporting"
         style={styles.count}
