@@ -1,25 +1,28 @@
-import type { FlashListRef, ViewToken } from '@shopify/flash-list'
+import type {
+  FlashListProps,
+  FlashListRef,
+  ViewToken,
+} from '@shopify/flash-list'
 import { type RefObject, useCallback, useEffect, useRef, useState } from 'react'
 import { useReducedMotion } from 'react-native-reanimated'
 import type { Row } from '@/features/outlines/Row'
 import { findVisibleIndex } from '@/features/outlines/visibleRows'
 import type { RowFocus } from '@/navigation/types'
+import { useIsForeground } from '@/screens/shared/useIsForeground'
 
 const TARGET_VIEW_POSITION = 0.25
 const MAX_ANIMATED_ROW_COUNT = 40
+// The shortest time with which a change is reported after its scroll event.
+const VIEWABILITY_CONFIG = { minimumViewTime: 1 }
 
 /** What the list keeps in view: playback, a focused row, or nothing. */
 type ScrollMode = 'following' | 'focused' | 'manual'
 
 type RowScrolling = {
   mode: ScrollMode
-  /** The index in `visibleRows` of the row to keep in view. */
-  targetIndex: number | undefined
   startFollowing: () => void
   stopFollowing: () => void
-  handleLoad: () => void
-  handleScroll: () => void
-  handleViewabilityChange: (info: { changed: ViewToken<Row>[] }) => void
+  listProps: Partial<FlashListProps<Row>>
 }
 
 function getModeForFocus(focus: RowFocus | undefined): ScrollMode {
@@ -33,6 +36,7 @@ export function useRowScrolling(
   focus: RowFocus | undefined
 ): RowScrolling {
   const isMotionReduced = useReducedMotion()
+  const isForeground = useIsForeground()
   const [isLoaded, setIsLoaded] = useState(false)
   const activeScrollCountRef = useRef(0)
   const hasUserScrolledRef = useRef(false)
@@ -49,9 +53,12 @@ export function useRowScrolling(
     targetRowIndex === undefined
       ? undefined
       : findVisibleIndex(visibleRows, targetRowIndex)
+  const [initialScrollIndex] = useState(targetIndex)
 
   useEffect(() => {
     hasUserScrolledRef.current = false
+    // Android defers a background scroll, whose late events would count as the user's.
+    if (!isForeground) return
     const list = listRef.current
     if (!list || !isLoaded || targetIndex === undefined) return
     const { startIndex, endIndex } = list.computeVisibleIndices()
@@ -68,7 +75,7 @@ export function useRowScrolling(
       .finally(() => {
         activeScrollCountRef.current -= 1
       })
-  }, [isLoaded, isMotionReduced, listRef, targetIndex])
+  }, [isForeground, isLoaded, isMotionReduced, listRef, targetIndex])
 
   const startFollowing = useCallback(
     () => setChoice({ focus, mode: 'following' }),
@@ -90,11 +97,15 @@ export function useRowScrolling(
 
   return {
     mode,
-    targetIndex,
     startFollowing,
     stopFollowing,
-    handleLoad: () => setIsLoaded(true),
-    handleScroll,
-    handleViewabilityChange,
+    listProps: {
+      initialScrollIndex,
+      viewabilityConfig: VIEWABILITY_CONFIG,
+      onLoad: () => setIsLoaded(true),
+      onScroll: handleScroll,
+      onScrollBeginDrag: stopFollowing,
+      onViewableItemsChanged: handleViewabilityChange,
+    },
   }
 }

@@ -1,16 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { t } from 'i18next'
-import {
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  useState,
-} from 'react'
+import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
-import { PillButton } from '@/components/PillButton'
 import {
   getLoopSection,
   type OutlineDocument,
@@ -19,64 +9,44 @@ import type { Row } from '@/features/outlines/Row'
 import {
   containsRow,
   findSameRow,
-  getAncestors,
   isSection,
 } from '@/features/outlines/rowTree'
-import { useSetCollapsed } from '@/features/outlines/useSetCollapsed'
 import {
   findVisibleIndex,
   findVisibleRows,
 } from '@/features/outlines/visibleRows'
-import { useFeatures } from '@/features/useFeatures'
 import type { RowFocus } from '@/navigation/types'
-import { spacing } from '@/theme/metrics'
+import { useCurrentRowIndex } from '../useCurrentRowIndex'
+import { useRevealRow } from '../useRevealRow'
 import { useRowCommands } from '../useRowCommands'
 import { useRowScrolling } from '../useRowScrolling'
+import { CollapseTransitionProvider } from './CollapseTransitionProvider'
+import { CurrentRowButton } from './CurrentRowButton'
 import { OutlineRow } from './OutlineRow'
+import { RowCell } from './RowCell'
 import { RowMenu } from './RowMenu'
-
-// The shortest time with which a change is reported after its scroll event.
-const VIEWABILITY_CONFIG = { minimumViewTime: 1 }
 
 type RowListProps = { document: OutlineDocument; focus: RowFocus | undefined }
 
 export function RowList({ document, focus }: RowListProps): ReactNode {
   const { outline, rows } = document
-  const { controller } = useFeatures()
-  const setCollapsed = useSetCollapsed(outline.id)
   const listRef = useRef<FlashListRef<Row>>(null)
   const [menuTarget, setMenuTarget] = useState<Row | null>(null)
   const visibleRows = useMemo(() => findVisibleRows(rows), [rows])
-
-  const savedRowIndex = outline.isFinished
-    ? undefined
-    : (outline.lastRowIndex ?? undefined)
-  const currentRowIndex = useStore(controller.store, ({ position, status }) =>
-    position?.outlineId === outline.id && status !== 'finished'
-      ? position.row.index
-      : savedRowIndex
-  )
+  const currentRowIndex = useCurrentRowIndex(outline)
   const scrolling = useRowScrolling(
     listRef,
     visibleRows,
     currentRowIndex,
     focus
   )
-  const [initialIndex] = useState(scrolling.targetIndex)
   const handleCommand = useRowCommands(
     outline.id,
     scrolling.startFollowing,
     setMenuTarget
   )
 
-  const revealRow = useCallback(
-    (rowIndex: number) =>
-      setCollapsed(
-        (allRows) => getAncestors(allRows, allRows[rowIndex] ?? allRows[0]),
-        false
-      ),
-    [setCollapsed]
-  )
+  const revealRow = useRevealRow(outline.id)
   useEffect(() => {
     if (focus) revealRow(focus.rowIndex)
   }, [focus, revealRow])
@@ -92,45 +62,37 @@ export function RowList({ document, focus }: RowListProps): ReactNode {
 
   return (
     <View style={styles.container}>
-      <FlashList
-        ref={listRef}
-        testID="row-list"
-        data={visibleRows}
-        keyExtractor={({ id }) => id}
-        getItemType={(row) => (isSection(row) ? 'section' : 'leaf')}
-        initialScrollIndex={initialIndex}
-        renderItem={({ item: row }) => (
-          <OutlineRow
-            row={row}
-            isPlayable={document.playableIndex.isPlayable(row.index)}
-            isCurrent={row === highlightedRow}
-            isFocused={
-              scrolling.mode === 'focused' && row.index === focus?.rowIndex
-            }
-            loopLevel={loop && containsRow(loop, row) ? loop.level : null}
-            onCommand={handleCommand}
-          />
-        )}
-        onLoad={scrolling.handleLoad}
-        onScroll={scrolling.handleScroll}
-        onScrollBeginDrag={scrolling.stopFollowing}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={scrolling.handleViewabilityChange}
-        contentContainerStyle={styles.content}
-      />
+      <CollapseTransitionProvider visibleRows={visibleRows}>
+        <FlashList
+          {...scrolling.listProps}
+          ref={listRef}
+          testID="row-list"
+          data={visibleRows}
+          keyExtractor={({ id }) => id}
+          getItemType={(row) => (isSection(row) ? 'section' : 'leaf')}
+          CellRendererComponent={RowCell}
+          renderItem={({ item: row }) => (
+            <OutlineRow
+              row={row}
+              isPlayable={document.playableIndex.isPlayable(row.index)}
+              isCurrent={row === highlightedRow}
+              isFocused={
+                scrolling.mode === 'focused' && row.index === focus?.rowIndex
+              }
+              loopLevel={loop && containsRow(loop, row) ? loop.level : null}
+              onCommand={handleCommand}
+            />
+          )}
+          contentContainerStyle={styles.content}
+        />
+      </CollapseTransitionProvider>
       {currentRowIndex !== undefined && !isAtCurrentRow && (
-        <View style={styles.returnButton}>
-          <PillButton
-            icon="locate-fixed"
-            label={t('outline.backToCurrent')}
-            color="onPrimary"
-            fill="primary"
-            onPress={() => {
-              revealRow(currentRowIndex)
-              scrolling.startFollowing()
-            }}
-          />
-        </View>
+        <CurrentRowButton
+          onPress={() => {
+            revealRow(currentRowIndex)
+            scrolling.startFollowing()
+          }}
+        />
       )}
       {menuRow && (
         <RowMenu
@@ -146,11 +108,6 @@ export function RowList({ document, focus }: RowListProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  // Leaves room below the last row for the return button or a notice.
+  // Leaves room below the last row for CurrentRowButton or a notice.
   content: { paddingBottom: 64 },
-  returnButton: {
-    position: 'absolute',
-    bottom: spacing.sm,
-    alignSelf: 'center',
-  },
 })

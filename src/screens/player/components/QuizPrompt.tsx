@@ -1,7 +1,6 @@
 import { t } from 'i18next'
 import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 import { AppText } from '@/components/AppText'
 import { HighlightedText } from '@/components/HighlightedText'
 import { PillButton } from '@/components/PillButton'
@@ -12,13 +11,14 @@ import { radii, spacing } from '@/theme/metrics'
 import { fontFamilies } from '@/theme/typography'
 import { useColors } from '@/theme/useColors'
 import { usePlayerTextVariant } from '../usePlayerTextVariant'
+import { useSpokenWordRange } from '../useSpokenWordRange'
 import { ThinkingCountdown } from './ThinkingCountdown'
 
 type QuizPromptProps = { playback: LoadedPlayback; question: QuizQuestion }
 
 export function QuizPrompt({ playback, question }: QuizPromptProps): ReactNode {
-  const { controller, stepPlayer } = useFeatures()
-  const { wordRange } = useStore(stepPlayer.store)
+  const { controller } = useFeatures()
+  const wordRange = useSpokenWordRange()
   const promptText = playback.position.row.text.slice(0, question.promptEnd)
   const variant = usePlayerTextVariant(promptText)
   const placeholderFill = { backgroundColor: useColors().surface }

@@ -1,16 +1,15 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
-import { useStore } from 'zustand'
 import { HighlightedText } from '@/components/HighlightedText'
-import { useFeatures } from '@/features/useFeatures'
 import { spacing } from '@/theme/metrics'
 import { usePlayerTextVariant } from '../usePlayerTextVariant'
+import { useSpokenWordRange } from '../useSpokenWordRange'
 
 type SpokenRowTextProps = { text: string }
 
 export function SpokenRowText({ text }: SpokenRowTextProps): ReactNode {
-  const { wordRange } = useStore(useFeatures().stepPlayer.store)
+  const wordRange = useSpokenWordRange()
   const variant = usePlayerTextVariant(text)
   const isMotionReduced = useReducedMotion()
   const scrollViewRef = useRef<ScrollView>(null)

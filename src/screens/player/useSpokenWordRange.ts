@@ -1,0 +1,15 @@
+import { useStore } from 'zustand'
+import { useFeatures } from '@/features/useFeatures'
+import { useIsForeground } from '@/screens/shared/useIsForeground'
+import type { TextRange } from '@/utils/TextRange'
+
+/**
+ * Returns null in the background, where Android would queue a view update for
+ * each word and apply them all on returning.
+ */
+export function useSpokenWordRange(): TextRange | null {
+  const isForeground = useIsForeground()
+  return useStore(useFeatures().stepPlayer.store, ({ wordRange }) =>
+    isForeground ? wordRange : null
+  )
+}
