@@ -1,9 +1,10 @@
 import './textDecoderPolyfill'
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { chardet } from 'jschardet'
-import { MAX_FILE_SIZE_BYTES } from '../importLimits'
 
 const ENCODINGS = ['ascii', 'utf-8', 'utf-16-le', 'utf-16-be', 'windows-1252']
+const SAMPLE_SIZE_BYTES = 64 * 1024
+const MAX_ASCII_BYTE = 0x7f
 // jschardet has no option to skip file signatures, and takes "BMW v. Gore" for
 // a bitmap. Two leading spaces hide a signature and keep UTF-16 aligned.
 const PADDING_BYTES = Uint8Array.of(0x20, 0x20)
@@ -12,7 +13,9 @@ const PADDING_BYTES = Uint8Array.of(0x20, 0x20)
 export function decodeText(bytes: Uint8Array): string {
   const detector = new chardet.UniversalDetector({
     includeEncodings: ENCODINGS,
-    maxBytes: MAX_FILE_SIZE_BYTES + PADDING_BYTES.length,
+    // Leading ASCII says nothing about the encoding, however long it is.
+    maxBytes:
+      bytes.findIndex((byte) => byte > MAX_ASCII_BYTE) + SAMPLE_SIZE_BYTES,
   })
   detector.feed(PADDING_BYTES)
   detector.feed(bytes)

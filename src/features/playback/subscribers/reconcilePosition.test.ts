@@ -39,13 +39,18 @@ describe('a new revision', () => {
   })
 })
 
-it('stops and removes the lock-screen controls of a deleted outline', async () => {
-  await fixture.runAction(() =>
-    fixture.library.deleteOutline(fixture.outlineId)
+describe('deleting the playing outline', () => {
+  beforeEach(() =>
+    fixture.runAction(() => fixture.library.deleteOutline(fixture.outlineId))
   )
 
-  expect(fixture.speechEngine.audibleUtterances).toEqual([])
-  expect(fixture.audioSession.nowPlaying).toBeNull()
+  it('stops speech', () => {
+    expect(fixture.speechEngine.audibleUtterances).toEqual([])
+  })
+
+  it('removes the lock-screen controls', () => {
+    expect(fixture.audioSession.nowPlaying).toBeNull()
+  })
 })
 
 describe('a downgrade that locks the playing outline', () => {
@@ -59,8 +64,11 @@ describe('a downgrade that locks the playing outline', () => {
     await fixture.runAction(() => subscription.store.setState(FREE_ENTITLEMENT))
   })
 
-  it('stops and removes the lock-screen controls', () => {
+  it('stops speech', () => {
     expect(fixture.speechEngine.audibleUtterances).toEqual([])
+  })
+
+  it('removes the lock-screen controls', () => {
     expect(fixture.audioSession.nowPlaying).toBeNull()
   })
 
