@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, within } from '@testing-library/react-native'
 import * as rowTextModule from '@/screens/shared/RowText'
 import { TORTS_LINES } from '../support/outlines'
 import {
@@ -84,14 +84,26 @@ describe('a render error', () => {
   })
 })
 
-it('finds the same playback when the React root is mounted again', async () => {
-  const services = await renderOutline()
-  await pressButtons('Hand formula')
-  screen.unmount()
-  await listenToUtterances(services, 1)
+describe('mounting the React root again during playback', () => {
+  async function remountWhilePlaying() {
+    const services = await renderOutline()
+    await pressButtons('Hand formula')
+    screen.unmount()
+    await listenToUtterances(services, 1)
+    return renderApp({ services })
+  }
 
-  await renderApp({ services })
+  it('shows the current position in the mini player', async () => {
+    await remountWhilePlaying()
 
-  expect(screen.getByText('Breach · Row 8 of 12')).toBeVisible()
-  expect(services.speechEngine.spokenTexts).toEqual(['Hand formula', 'Custom'])
+    const miniPlayer = within(getButton(/^Open player/))
+    expect(miniPlayer.getByText('Breach')).toBeVisible()
+    expect(miniPlayer.getByText('Row 8 of 12')).toBeVisible()
+  })
+
+  it('does not restart speech', async () => {
+    const { speechEngine } = await remountWhilePlaying()
+
+    expect(speechEngine.spokenTexts).toEqual(['Hand formula', 'Custom'])
+  })
 })
