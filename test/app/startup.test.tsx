@@ -98,7 +98,7 @@ describe('mounting the React root again during playback', () => {
 
     const miniPlayer = within(getButton(/^Open player/))
     expect(miniPlayer.getByText('Breach')).toBeVisible()
-    expect(miniPlayer.getByText('Row 8 of 12')).toBeVisible()
+    expect(miniPlayer.getByText('· Row 8 of 12')).toBeVisible()
   })
 
   it('does not restart speech', async () => {
