@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler'
 import Animated, {
@@ -19,11 +19,10 @@ const MAX_DISTANCE = 116
 // The system's back gesture starts at the left edge.
 const HIT_SLOP = { left: -24 }
 
-type SwipeActionProps = {
+type ActionAppearance = { icon: IconName; label: string; fill: ColorName }
+
+type SwipeActionProps = ActionAppearance & {
   direction: 'left' | 'right'
-  icon: IconName
-  label: string
-  fill: ColorName
   testID: string
   children: ReactNode
   /** Called when the drag crosses the distance that triggers the action. */
@@ -45,12 +44,18 @@ export function SwipeAction({
   const colors = useColors()
   const sign = direction === 'right' ? 1 : -1
   const distance = useSharedValue(0)
+  // Fixed when a drag starts, because triggering the action changes the props.
+  const [appearance, setAppearance] = useState<ActionAppearance | null>(null)
 
   const gesture = usePanGesture({
     testID,
     activeOffsetX: sign * ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     hitSlop: HIT_SLOP,
+    onActivate: () => {
+      'worklet'
+      scheduleOnRN(setAppearance, { icon, label, fill })
+    },
     onUpdate: ({ translationX }) => {
       'worklet'
       const wasPastThreshold = distance.get() >= TRIGGER_DISTANCE
@@ -75,23 +80,25 @@ export function SwipeAction({
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View style={styles.container}>
         <Animated.View style={contentStyle}>
-          <View
-            aria-hidden
-            style={[
-              styles.action,
-              styles[direction],
-              { backgroundColor: colors[fill] },
-            ]}
-          >
-            <Icon name={icon} size={18} color="onPrimary" />
-            <AppText
-              variant="captionStrong"
-              color="onPrimary"
-              maxFontSizeMultiplier={1.3}
+          {appearance && (
+            <View
+              aria-hidden
+              style={[
+                styles.action,
+                styles[direction],
+                { backgroundColor: colors[appearance.fill] },
+              ]}
             >
-              {label}
-            </AppText>
-          </View>
+              <Icon name={appearance.icon} size={18} color="onPrimary" />
+              <AppText
+                variant="captionStrong"
+                color="onPrimary"
+                maxFontSizeMultiplier={1.3}
+              >
+                {appearance.label}
+              </AppText>
+            </View>
+          )}
           {children}
         </Animated.View>
       </View>

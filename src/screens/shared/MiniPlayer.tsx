@@ -1,5 +1,6 @@
 import { t } from 'i18next'
 import type { ReactNode } from 'react'
+import { shortenHeading } from '@/features/outlines/breadcrumb'
 import { getProgressFraction } from '@/features/outlines/getProgressFraction'
 import { getLoopSection } from '@/features/outlines/OutlineDocument'
 import { getParent } from '@/features/outlines/rowTree'
@@ -44,14 +45,14 @@ function getCaption({
 function LoadedMiniPlayer({ playback }: LoadedMiniPlayerProps): ReactNode {
   const navigation = useRootNavigation()
   const question = useUnansweredQuestion(playback)
-  const { row } = playback.position
+  const title = playback.position.row.text.slice(0, question?.promptEnd)
 
   return (
     <PlayerBar
-      title={row.text.slice(0, question?.promptEnd)}
+      title={title}
       caption={getCaption(playback)}
       progressFraction={getProgressFraction(playback.document.outline)}
-      pressLabel={t('player.open')}
+      pressLabel={`${t('player.open')}, ${shortenHeading(title)}`}
       onPress={() => navigation.navigate('Player')}
     >
       <PlaybackToggleButton playback={playback} size={MIN_TOUCH_SIZE} />

@@ -3,15 +3,16 @@ import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/AppText'
 import type { Row } from '@/features/outlines/Row'
 import { isSection } from '@/features/outlines/rowTree'
-import { spacing } from '@/theme/metrics'
 import type { TextVariant } from '@/theme/typography'
 
 export const ROW_PADDING = 10
+// A longer section row is a paragraph, which is hard to read in bold.
+const MAX_HEADING_LENGTH = 80
 
 type RowTextProps = { row: Row; isMuted?: boolean }
 
 function getTextVariant(row: Row): TextVariant {
-  if (!isSection(row)) return 'row'
+  if (!isSection(row) || row.text.length > MAX_HEADING_LENGTH) return 'row'
   return row.level === 0 ? 'rowTopSection' : 'rowSection'
 }
 
@@ -28,5 +29,5 @@ export function RowText({ row, isMuted = false }: RowTextProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, paddingRight: spacing.md, paddingVertical: ROW_PADDING },
+  text: { flex: 1, paddingVertical: ROW_PADDING },
 })

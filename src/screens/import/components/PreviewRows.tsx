@@ -38,5 +38,5 @@ export function PreviewRows({ parsedRows }: PreviewRowsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: -spacing.lg },
+  row: { flexDirection: 'row', marginLeft: -spacing.lg },
 })

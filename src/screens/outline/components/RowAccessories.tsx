@@ -35,11 +35,13 @@ export function RowAccessories({
   return (
     <View style={styles.accessories}>
       {isLooping && <LoopIndicator />}
-      {!isPlayable && (
-        <View style={styles.strikeIcon}>
+      <View
+        style={[styles.strikeSlot, isSection(row) && styles.sectionStrikeSlot]}
+      >
+        {!isPlayable && (
           <Icon name="strikethrough" size={18} color="textMuted" />
-        </View>
-      )}
+        )}
+      </View>
       {isSection(row) && (
         <IconButton
           icon="ellipsis"
@@ -59,5 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     height: MIN_TOUCH_SIZE,
   },
-  strikeIcon: { paddingRight: spacing.md },
+  // Always present, so that excluding a row does not wrap its text again.
+  strikeSlot: { width: 28, paddingLeft: 2 },
+  sectionStrikeSlot: { marginRight: -spacing.sm },
 })
