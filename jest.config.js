@@ -6,7 +6,6 @@ const TRANSFORMED_PACKAGES = [
   '@dr.pogodin',
   '@exodus/bytes',
   '@shopify/flash-list',
-  'jschardet',
   'standard-navigation',
 ]
 
