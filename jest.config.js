@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@dr.pogodin',
   '@exodus/bytes',
   '@shopify/flash-list',
+  'entities',
   'standard-navigation',
 ]
 

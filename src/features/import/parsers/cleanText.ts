@@ -26,12 +26,12 @@ const UNPRINTABLE_PATTERN =
   /[\u00ad\u200b\u200e\u200f\u2060\ud800-\udfff\ue000-\uf8ff\ufeff\ufffc]/gu
 const SEPARATOR_PATTERN = /[\s\p{Cc}]+/gu
 // Most rows are already clean, and one test is faster than two replacements.
-const IRREGULAR_TEXT_PATTERN =
-  /[^ -~\u00a1-\u00ac\u00ae-\u03ff\u2010-\u2027]| {2}/
+const PRINTABLE_TEXT_PATTERN = /^[ -~\u00a1-\u00ac\u00ae-\u03ff\u2010-\u2027]*$/
 
 /** Returns `text` as one trimmed line of printable characters. */
 export function cleanText(text: string): string {
-  if (!IRREGULAR_TEXT_PATTERN.test(text)) return text.trim()
+  if (PRINTABLE_TEXT_PATTERN.test(text) && !/ {2}/.test(text))
+    return text.trim()
   return text
     .replace(UNPRINTABLE_PATTERN, (character) => WORD_SYMBOLS[character] ?? '')
     .replace(SEPARATOR_PATTERN, ' ')

@@ -22,5 +22,7 @@ export function decodeText(bytes: Uint8Array): string {
   const { encoding } = detector.close()
   // jschardet writes utf-16-le where the Encoding Standard writes utf-16le.
   const label = encoding?.replace('16-', '16')
-  return legacyHookDecode(bytes, label).replace(/\r\n?/g, '\n')
+  return legacyHookDecode(bytes, label)
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n')
 }

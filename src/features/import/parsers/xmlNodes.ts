@@ -1,3 +1,4 @@
+import { decodeHTMLStrict } from 'entities/decode'
 import type { X2jOptions } from 'fast-xml-parser'
 
 /**
@@ -12,8 +13,15 @@ export const XML_PARSER_OPTIONS: X2jOptions = {
   attributeNamePrefix: '',
   parseTagValue: false,
   trimValues: false,
-  // Also enables numeric character references such as &#8217;.
-  htmlEntities: true,
+  // Unlike the default decoder, this one knows every HTML entity, such as &pi;,
+  // and expands none that a file declares for itself.
+  entityDecoder: {
+    decode: decodeHTMLStrict,
+    addInputEntities: () => {},
+    reset: () => {},
+    setExternalEntities: () => {},
+    setXmlVersion: () => {},
+  },
   ignorePiTags: true,
   maxNestedTags: 1000,
   // Skips building a path string for each node.

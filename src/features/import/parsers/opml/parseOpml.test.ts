@@ -16,6 +16,7 @@ describe('rows', () => {
       'A & B § 7’s',
     ],
     ['a Windows-1252 reference', 'D&#146;s duty', 'D’s duty'],
+    ['any HTML entity', '&pi; v. &Delta;, &para; 2', 'π v. Δ, ¶ 2'],
     [
       'a bare ampersand before an entity',
       'T&E &amp; R & D; tax',
