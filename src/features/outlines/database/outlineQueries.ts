@@ -1,8 +1,16 @@
 import type { DatabaseRecord } from '@/features/storage/buildUpsertStatement'
 import type { Database } from '@/services/Database'
 import type { Outline } from '../Outline'
-import type { Row, RowFields } from '../Row'
+import type { Row } from '../Row'
 import { buildRowTree } from '../rowTree'
+
+type RowValues = [
+  id: string,
+  text: string,
+  level: number,
+  isExcluded: number,
+  isCollapsed: number,
+]
 
 /** Returns the outlines in the order they were added. */
 export async function selectOutlines(database: Database): Promise<Outline[]> {
@@ -21,13 +29,17 @@ export async function selectRows(
   database: Database,
   outlineId: string
 ): Promise<Row[]> {
-  const records = await database.selectRecords<DatabaseRecord<RowFields>>({
-    sql: `SELECT id, text, level, isExcluded, isCollapsed
-      FROM outlineRows WHERE outlineId = ? ORDER BY rowIndex`,
+  // One JSON value crosses into JS faster than one record per row.
+  const [{ rowsJson }] = await database.selectRecords<{ rowsJson: string }>({
+    sql: `SELECT json_group_array(
+        json_array(id, text, level, isExcluded, isCollapsed)
+      ) AS rowsJson
+      FROM (SELECT * FROM outlineRows WHERE outlineId = ? ORDER BY rowIndex)`,
     params: [outlineId],
   })
+  const rowValues: RowValues[] = JSON.parse(rowsJson)
   return buildRowTree(
-    records.map(({ id, text, level, isExcluded, isCollapsed }) => ({
+    rowValues.map(([id, text, level, isExcluded, isCollapsed]) => ({
       id,
       text,
       level,
