@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
-import { useStore } from 'zustand'
 import { useFeatures } from '@/features/useFeatures'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 import type { OutlineDocument } from './OutlineDocument'
 
 type OpenDocumentResult = {
@@ -12,7 +12,7 @@ type OpenDocumentResult = {
 export function useOpenDocument(outlineId: string): OpenDocumentResult {
   const { library } = useFeatures()
   const [failedOutlineId, setFailedOutlineId] = useState<string | null>(null)
-  const document = useStore(
+  const document = useDeferredStore(
     library.store,
     (state) => state.documents[outlineId]
   )

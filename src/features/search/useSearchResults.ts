@@ -3,10 +3,10 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query'
-import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import type { LibraryState } from '@/features/outlines/libraryState'
 import { useFeatures, useServices } from '@/features/useFeatures'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 import { SEARCH_PAGE_SIZE, type SearchResult, searchRows } from './searchRows'
 
 /** Changes whenever results could name a stale title or row index. */
@@ -22,7 +22,10 @@ export function useSearchResults(
 ): UseInfiniteQueryResult<SearchResult[]> {
   const { database } = useServices()
   const { library } = useFeatures()
-  const revisionKeys = useStore(library.store, useShallow(selectRevisionKeys))
+  const revisionKeys = useDeferredStore(
+    library.store,
+    useShallow(selectRevisionKeys)
+  )
   return useInfiniteQuery({
     queryKey: ['search', outlineId, query, revisionKeys],
     queryFn: ({ pageParam }) =>

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand'
 import { useShallow } from 'zustand/react/shallow'
 import { useFeatures } from '@/features/useFeatures'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 import { findLockedOutlineIds, hasFreeSlot, OUTLINE_LIMITS } from './quota'
 
 type Quota = {
@@ -16,8 +17,11 @@ export function useQuota(): Quota {
     subscription.store,
     ({ tier }) => OUTLINE_LIMITS[tier]
   )
-  const outlineCount = useStore(library.store, (state) => state.outlines.length)
-  const lockedOutlineIds = useStore(
+  const outlineCount = useDeferredStore(
+    library.store,
+    (state) => state.outlines.length
+  )
+  const lockedOutlineIds = useDeferredStore(
     library.store,
     useShallow(({ outlines }) => findLockedOutlineIds(outlines, outlineLimit))
   )

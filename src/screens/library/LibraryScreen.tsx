@@ -1,7 +1,6 @@
 import { t } from 'i18next'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { useStore } from 'zustand'
 import { AppButton } from '@/components/AppButton'
 import { FloatingCard } from '@/components/FloatingCard'
 import { useStartImport } from '@/features/import/useStartImport'
@@ -9,6 +8,7 @@ import { useFeatures } from '@/features/useFeatures'
 import { MiniPlayer } from '@/screens/shared/MiniPlayer'
 import { Screen } from '@/screens/shared/Screen'
 import { spacing } from '@/theme/metrics'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 import { EmptyLibrary } from './components/EmptyLibrary'
 import { LibraryList } from './components/LibraryList'
 import { LibraryTopBar } from './components/LibraryTopBar'
@@ -16,7 +16,7 @@ import { LibraryTopBar } from './components/LibraryTopBar'
 export default function LibraryScreen(): ReactNode {
   const { library } = useFeatures()
   const { pickAndImportFile } = useStartImport()
-  const hasOutlines = useStore(
+  const hasOutlines = useDeferredStore(
     library.store,
     (state) => state.outlines.length > 0
   )

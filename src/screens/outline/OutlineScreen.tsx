@@ -1,6 +1,5 @@
 import { t } from 'i18next'
 import { type ReactNode, useEffect } from 'react'
-import { useStore } from 'zustand'
 import { IconBadge } from '@/components/IconBadge'
 import { ScrollContent } from '@/components/ScrollContent'
 import { SkeletonList } from '@/components/SkeletonList'
@@ -11,6 +10,7 @@ import { useOpenDocument } from '@/features/outlines/useOpenDocument'
 import { useFeatures } from '@/features/useFeatures'
 import type { ScreenProps } from '@/navigation/types'
 import { Screen } from '@/screens/shared/Screen'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 import { OutlineFooter } from './components/OutlineFooter'
 import { OutlineHeader } from './components/OutlineHeader'
 import { RowList } from './components/RowList'
@@ -22,7 +22,7 @@ export default function OutlineScreen({
   const { outlineId, focus } = route.params
   const { library } = useFeatures()
   const { document, hasFailed } = useOpenDocument(outlineId)
-  const title = useStore(
+  const title = useDeferredStore(
     library.store,
     (state) => findOutline(state, outlineId)?.title
   )

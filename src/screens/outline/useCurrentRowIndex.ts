@@ -1,6 +1,6 @@
-import { useStore } from 'zustand'
 import type { Outline } from '@/features/outlines/Outline'
 import { useFeatures } from '@/features/useFeatures'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 
 /** Returns the index of the loaded row, or else the outline's saved position. */
 export function useCurrentRowIndex(outline: Outline): number | undefined {
@@ -9,7 +9,7 @@ export function useCurrentRowIndex(outline: Outline): number | undefined {
     ? undefined
     : (outline.lastRowIndex ?? undefined)
 
-  return useStore(controller.store, ({ position, status }) =>
+  return useDeferredStore(controller.store, ({ position, status }) =>
     position?.outlineId === outline.id && status !== 'finished'
       ? position.row.index
       : savedRowIndex

@@ -1,7 +1,7 @@
-import { useStore } from 'zustand'
 import { useFeatures } from '@/features/useFeatures'
 import { useIsForeground } from '@/screens/shared/useIsForeground'
 import type { TextRange } from '@/utils/TextRange'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 
 /**
  * Returns null in the background, where Android would queue a view update for
@@ -9,7 +9,7 @@ import type { TextRange } from '@/utils/TextRange'
  */
 export function useSpokenWordRange(): TextRange | null {
   const isForeground = useIsForeground()
-  return useStore(useFeatures().stepPlayer.store, ({ wordRange }) =>
+  return useDeferredStore(useFeatures().stepPlayer.store, ({ wordRange }) =>
     isForeground ? wordRange : null
   )
 }

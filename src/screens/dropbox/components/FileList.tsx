@@ -1,6 +1,5 @@
 import { t } from 'i18next'
 import type { ReactNode } from 'react'
-import { useStore } from 'zustand'
 import { CardGroup } from '@/components/CardGroup'
 import { IconBadge } from '@/components/IconBadge'
 import { StatusMessage } from '@/components/StatusMessage'
@@ -11,12 +10,13 @@ import {
 } from '@/features/dropbox/getFileStatus'
 import { useQuota } from '@/features/subscription/useQuota'
 import { useFeatures } from '@/features/useFeatures'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 import { FileRow } from './FileRow'
 
 type FileListProps = { link: DropboxLink; files: TrackedFile[] }
 
 export function FileList({ link, files }: FileListProps): ReactNode {
-  const outlines = useStore(
+  const outlines = useDeferredStore(
     useFeatures().library.store,
     (state) => state.outlines
   )

@@ -1,7 +1,6 @@
 import { t } from 'i18next'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { useStore } from 'zustand'
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { PlayPauseButton } from '@/components/PlayPauseButton'
@@ -14,6 +13,7 @@ import { useFeatures } from '@/features/useFeatures'
 import { joinCaption } from '@/i18n/formatters'
 import { useRootNavigation } from '@/navigation/useRootNavigation'
 import { spacing } from '@/theme/metrics'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 
 type ContinueListeningCardProps = { outlines: Outline[] }
 
@@ -28,7 +28,10 @@ export function ContinueListeningCard({
   const navigation = useRootNavigation()
   const { controller, listening } = useFeatures()
   const settings = useSettings()
-  const isIdle = useStore(controller.store, ({ status }) => status === 'idle')
+  const isIdle = useDeferredStore(
+    controller.store,
+    ({ status }) => status === 'idle'
+  )
   const outline = outlines.filter(isInProgress).sort(compareRecency).at(0)
   if (!isIdle || !outline) return null
 

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react'
 import { FlatList, StyleSheet, View } from 'react-native'
-import { useStore } from 'zustand'
 import { ListDivider } from '@/components/Divider'
 import { useQuota } from '@/features/subscription/useQuota'
 import { useFeatures } from '@/features/useFeatures'
 import { spacing } from '@/theme/metrics'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 import { ContinueListeningCard } from './ContinueListeningCard'
 import { LibraryHeading } from './LibraryHeading'
 import { OutlineListItem } from './OutlineListItem'
 
 export function LibraryList(): ReactNode {
   const { library } = useFeatures()
-  const outlines = useStore(library.store, (state) => state.outlines)
+  const outlines = useDeferredStore(library.store, (state) => state.outlines)
   const { lockedOutlineIds } = useQuota()
   const unlockedOutlines = outlines.filter(
     ({ id }) => !lockedOutlineIds.includes(id)

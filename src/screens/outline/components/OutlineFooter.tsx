@@ -1,6 +1,5 @@
 import { t } from 'i18next'
 import type { ReactNode } from 'react'
-import { useStore } from 'zustand'
 import { Banner } from '@/components/Banner'
 import { PaddedStack } from '@/components/PaddedStack'
 import type { OutlineDocument } from '@/features/outlines/OutlineDocument'
@@ -8,6 +7,7 @@ import { useQuota } from '@/features/subscription/useQuota'
 import { useFeatures } from '@/features/useFeatures'
 import { useRootNavigation } from '@/navigation/useRootNavigation'
 import { MiniPlayer } from '@/screens/shared/MiniPlayer'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 import { ResumeBar } from './ResumeBar'
 
 type OutlineFooterProps = { document: OutlineDocument }
@@ -17,7 +17,7 @@ export function OutlineFooter({ document }: OutlineFooterProps): ReactNode {
   const { controller } = useFeatures()
   const { lockedOutlineIds, outlineLimit } = useQuota()
   const { id, playableRowCount } = document.outline
-  const isLoaded = useStore(
+  const isLoaded = useDeferredStore(
     controller.store,
     ({ position }) => position?.outlineId === id
   )

@@ -1,9 +1,9 @@
 import { t } from 'i18next'
 import { type ReactNode, useState } from 'react'
-import { useStore } from 'zustand'
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet'
 import type { LoadedPlayback } from '@/features/playback/useLoadedPlayback'
 import { useFeatures } from '@/features/useFeatures'
+import { useDeferredStore } from '@/utils/useDeferredStore'
 import { usePolledValue } from '@/utils/usePolledValue'
 import { ToolButton } from './ToolButton'
 
@@ -15,7 +15,7 @@ export function SleepTimerButton({
   playback: { document, position },
 }: SleepTimerButtonProps): ReactNode {
   const { services, sleepTimer } = useFeatures()
-  const timer = useStore(sleepTimer.store)
+  const timer = useDeferredStore(sleepTimer.store, (state) => state)
   const [isOpen, setIsOpen] = useState(false)
   const title = t('sleepTimer.title')
 
