@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { ScrollView } from 'react-native'
 import { createNumberedLines } from '../support/outlines'
-import { renderOutline } from '../support/renderApp'
-import { renderPlayer } from '../support/renderPlayer'
+import { renderOutline, renderPlayer } from '../support/renderApp'
 import {
   listenToUtterances,
   pressButtons,
