@@ -21,6 +21,31 @@ it('resumes after 50 rows with frozen JS timers, no screen and a restart', async
   expect(services.speechEngine.spokenTexts).toEqual(['Rule 51'])
 })
 
+describe('with three row changes before a save starts', () => {
+  async function skipThreeRows() {
+    const fixture = await createPlaybackFixture({
+      lines: createNumberedLines(5),
+    })
+    await fixture.playRow('Rule 1')
+    fixture.services.database.executedSql.length = 0
+    for (let count = 0; count < 3; count += 1) fixture.controller.skipForward()
+    await flushPromises()
+    return fixture
+  }
+
+  it('saves the newest position', async () => {
+    const { getDocument } = await skipThreeRows()
+
+    expect(getDocument().outline.lastRowIndex).toBe(3)
+  })
+
+  it('writes once', async () => {
+    const { services } = await skipThreeRows()
+
+    expect(services.database.executedSql).toHaveLength(1)
+  })
+})
+
 describe('with a full disk', () => {
   async function playWithFullDisk() {
     const fixture = await createPlaybackFixture({
