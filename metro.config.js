@@ -1,5 +1,13 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
 
+// Other tools create and delete these directories, and Metro's watcher crashes
+// when one disappears while it is being scanned.
+const UNWATCHED_DIRECTORY_PATTERNS = [
+  /[\\/]\.(data|hypothesis|venv|vite|vite-temp|\w+_cache)([\\/]|$)/,
+  /[\\/]__pycache__([\\/]|$)/,
+  /[\\/]output[\\/](e2e-data|playwright|preview|screenshots)([\\/]|$)/,
+]
+
 /** Selects jschardet's browser build, because its default imports node:zlib. */
 function resolveRequest(context, moduleName, platform) {
   const resolutionContext =
@@ -11,8 +19,7 @@ function resolveRequest(context, moduleName, platform) {
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   resolver: {
-    // Metro would otherwise crawl and watch the server's packages and data.
-    blockList: [/[\\/]\.venv[\\/]/, /[\\/]\.data[\\/]/],
+    blockList: UNWATCHED_DIRECTORY_PATTERNS,
     resolveRequest,
   },
 })
