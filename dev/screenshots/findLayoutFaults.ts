@@ -20,7 +20,7 @@ export function findLayoutFaults(minTouchSize: number): string[] {
     }
   }
 
-  for (const text of selectShown('[dir=auto]')) {
+  for (const text of selectShown('[dir=auto], [role=slider]')) {
     const { right } = text.getBoundingClientRect()
     const isSwiped = text.closest('[style*="translateX(116px)"]') !== null
     if (Math.floor(right) > window.innerWidth && !isSwiped) {

@@ -82,29 +82,34 @@ test('syncing Dropbox', async ({ app, page }) => {
   await captureScene(app, 'dropbox-expired')
 })
 
-test('tutorials', async ({ app, page }) => {
-  await app.pressButtons('Tutorials')
-  await app.getText('Getting started').waitFor()
-  await captureScene(app, 'tutorials')
+test.describe('with failing videos', () => {
+  // react-native-video's browser player leaves a failed play() unhandled.
+  test.use({ areLogsAllowed: true })
 
-  await app.pressButtons(/^Getting started/)
-  await page.waitForFunction(
-    () => document.querySelector('video')!.currentTime > 5
-  )
-  await captureScene(app, 'tutorials-video')
+  test('tutorials', async ({ app, page }) => {
+    await app.pressButtons('Tutorials')
+    await app.getText('Getting started').waitFor()
+    await captureScene(app, 'tutorials')
 
-  await withholdResponse(page, '/media/*')
-  await app.pressButtons('Close', /^Quiz/)
-  await captureScene(app, 'tutorials-video-buffering')
+    await app.pressButtons(/^Getting started/)
+    await page.waitForFunction(
+      () => document.querySelector('video')!.currentTime > 5
+    )
+    await captureScene(app, 'tutorials-video')
 
-  await replaceResponse(page, '/media/*', 404, { code: 'not_found' })
-  await app.pressButtons('Close', /Dropbox \d/)
-  await app.getButton('Try again').waitFor()
-  await captureScene(app, 'tutorials-video-error')
+    await withholdResponse(page, '/media/*')
+    await app.pressButtons('Close', /^Quiz/)
+    await captureScene(app, 'tutorials-video-buffering')
 
-  await app.pressButtons('Close')
-  await app.simulateEvent('Go offline')
-  await captureScene(app, 'tutorials-cached')
+    await replaceResponse(page, '/media/*', 404, { code: 'not_found' })
+    await app.pressButtons('Close', /Dropbox \d/)
+    await app.getButton('Try again').waitFor()
+    await captureScene(app, 'tutorials-video-error')
+
+    await app.pressButtons('Close')
+    await app.simulateEvent('Go offline')
+    await captureScene(app, 'tutorials-cached')
+  })
 })
 
 test('tutorials without a list', async ({ app, page }) => {

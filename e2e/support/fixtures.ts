@@ -21,7 +21,7 @@ export const test = baseTest.extend<Fixtures>({
 
   app: async ({ page, isSpeechScripted, areLogsAllowed }, runTest) => {
     const messages: string[] = []
-    page.on('pageerror', (error) => messages.push(String(error.stack)))
+    page.on('pageerror', (error) => messages.push(error.stack || error.message))
     page.on('console', (message) => {
       const isProblem = ['warning', 'error'].includes(message.type())
       if (isProblem && !BROWSER_ONLY_MESSAGE.test(message.text()))

@@ -22,14 +22,15 @@ test('follows the current row down the list', async ({ app, page }) => {
 })
 
 test('stops following once the user scrolls away', async ({ app, page }) => {
-  await app.pressButtons('Topic 0')
+  // A row in the middle of the screen starts no scroll of the list's own.
+  await app.pressButtons('Rule 7', 'Pause')
   await page.getByTestId('row-5').hover()
   await page.mouse.wheel(0, 3000)
   await app.getButton('Back to current row').waitFor()
 
   await skipRows(app, 3)
 
-  await expect(page.getByTestId('row-3')).not.toBeInViewport()
+  await expect(page.getByTestId('row-10')).not.toBeInViewport()
 })
 
 test('opens a distant search result inside a collapsed section', async ({
