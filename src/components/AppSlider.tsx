@@ -69,6 +69,6 @@ export function AppSlider({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
+  container: { flexGrow: 1, flexShrink: 1 },
   slider: { height: MIN_TOUCH_SIZE },
 })

@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: MAIN_BUTTON_HEIGHT,
   },
-  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
+  texts: { flex: 1, minWidth: '40%', paddingVertical: 10 },
 })

@@ -39,7 +39,12 @@ export function TopBar({
         />
       </View>
       {title !== undefined && (
-        <AppText accessibilityRole="header" variant="heading" numberOfLines={1}>
+        <AppText
+          accessibilityRole="header"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </AppText>
       )}

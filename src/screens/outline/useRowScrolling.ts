@@ -11,6 +11,8 @@ import type { RowFocus } from '@/navigation/types'
 import { useIsForeground } from '@/screens/shared/useIsForeground'
 
 const TARGET_VIEW_POSITION = 0.25
+// The rows shown above the target on opening, which give it context.
+const LEADING_ROW_COUNT = 2
 const MAX_ANIMATED_ROW_COUNT = 40
 // The shortest time with which a change is reported after its scroll event.
 const VIEWABILITY_CONFIG = { minimumViewTime: 1 }
@@ -53,7 +55,9 @@ export function useRowScrolling(
     targetRowIndex === undefined
       ? undefined
       : findVisibleIndex(visibleRows, targetRowIndex)
-  const [initialScrollIndex] = useState(targetIndex)
+  const [initialScrollIndex] = useState(
+    targetIndex && Math.max(0, targetIndex - LEADING_ROW_COUNT)
+  )
 
   useEffect(() => {
     hasUserScrolledRef.current = false

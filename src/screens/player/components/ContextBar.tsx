@@ -46,10 +46,12 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: spacing.xl,
   },
-  breadcrumb: { flex: 1 },
-  loop: { maxWidth: '56%' },
+  breadcrumb: { flexGrow: 1 },
+  loop: { maxWidth: '100%' },
 })
