@@ -21,12 +21,6 @@ CACHE_CONTROL = "public, max-age=0, s-maxage=60, must-revalidate"
 router = APIRouter(tags=["tutorials"])
 
 
-class VideoResponse(FileResponse):
-    """Reads larger chunks than the default, because each read switches threads."""
-
-    chunk_size = 256 * 1024
-
-
 async def get_list_loader(request: Request) -> TutorialListLoader:
     """Return the process's loader."""
     return cast(TutorialListLoader, request.state.tutorial_list)
@@ -68,6 +62,6 @@ async def get_video(tutorial_id: str, settings: SettingsDependency) -> FileRespo
     path = get_video_path(settings.media_directory, tutorial_id)
     if not await aiofiles.os.path.isfile(path):
         raise ApiError(ErrorCode.NOT_FOUND, f"Unknown tutorial_id {tutorial_id!r}")
-    return VideoResponse(
+    return FileResponse(
         path, media_type="video/mp4", headers={"Cache-Control": CACHE_CONTROL}
     )
