@@ -12,7 +12,10 @@ export function buildUpsertStatement(
 ): SqlStatement {
   const columns = Object.keys(entity)
   const placeholders = columns.map(() => '?')
-  const assignments = columns.map((column) => `${column} = excluded.${column}`)
+  // Assigning the id would make SQLite scan every row that references it.
+  const assignments = columns
+    .filter((column) => column !== 'id')
+    .map((column) => `${column} = excluded.${column}`)
   return {
     sql: `INSERT INTO ${tableName} (${columns.join()})
       VALUES (${placeholders.join()})

@@ -81,10 +81,9 @@ export function useRowScrolling(
       })
   }, [isForeground, isLoaded, isMotionReduced, listRef, targetIndex])
 
-  const startFollowing = useCallback(
-    () => setChoice({ focus, mode: 'following' }),
-    [focus]
-  )
+  const startFollowing = useCallback(() => {
+    if (mode !== 'following') setChoice({ focus, mode: 'following' })
+  }, [focus, mode])
   const stopFollowing = (): void => setChoice({ focus, mode: 'manual' })
 
   function handleScroll(): void {
